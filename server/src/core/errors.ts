@@ -1,0 +1,36 @@
+import { ERROR_STATUS_CODES, type ErrorBody, type ErrorCode } from '@prepline/contract';
+
+/** A setting or the environment prevents start-up. Entries print its message without a stack. */
+export class ConfigError extends Error {}
+
+type ApiErrorOptions = Pick<ErrorBody, 'fieldErrors' | 'details'> & { retryAfterSeconds?: number };
+
+/** An error that the client receives as `{code, message, fieldErrors?, details?}`. */
+export class ApiError extends Error {
+  readonly statusCode: number;
+
+  constructor(
+    readonly code: ErrorCode,
+    message: string,
+    readonly options: ApiErrorOptions = {},
+  ) {
+    super(message);
+    this.statusCode = ERROR_STATUS_CODES[code];
+  }
+
+  toBody(): ErrorBody {
+    const { fieldErrors, details } = this.options;
+    return { code: this.code, message: this.message, fieldErrors, details };
+  }
+}
+
+export function createNotFoundError(resourceName: string, id: string): ApiError {
+  return new ApiError('not_found', `${resourceName} ${id} does not exist`);
+}
+
+/** Returns the only row of a query that always produces one, such as `insert … returning`. */
+export function getOnlyRow<Row>(rows: Row[]): Row {
+  const [row] = rows;
+  if (row === undefined) throw new Error('Expected 1 row; received 0');
+  return row;
+}

@@ -1,0 +1,40 @@
+import compress from '@fastify/compress';
+import cors from '@fastify/cors';
+import helmet from '@fastify/helmet';
+import jwt from '@fastify/jwt';
+import swagger from '@fastify/swagger';
+import type { FastifyInstance } from 'fastify';
+import { jsonSchemaTransform } from 'fastify-type-provider-zod';
+
+import type { ServerConfig } from './config';
+
+export async function registerPlugins(app: FastifyInstance, config: ServerConfig): Promise<void> {
+  await app.register(helmet);
+  await app.register(compress, { globalDecompression: false, encodings: ['gzip'] });
+  await app.register(jwt, {
+    secret: config.jwtSecret,
+    decoratorName: 'jwtPayload',
+    verify: { algorithms: ['HS256'], ignoreExpiration: true },
+  });
+  await app.register(swagger, {
+    openapi: {
+      info: { title: 'Prepline API', version: '1.0.0' },
+      components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
+      security: [{ bearer: [] }],
+    },
+    transform: jsonSchemaTransform,
+  });
+
+  if (config.corsOrigins.length > 0) {
+    await app.register(cors, {
+      origin: config.corsOrigins,
+      methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
+      exposedHeaders: ['retry-after'],
+    });
+  }
+
+  app.addHook('onRequest', async (request, reply) => {
+    // Android keeps an HTTP cache, which would outlive a sign-out on a shared phone.
+    reply.header('cache-control', 'no-store').header('x-request-id', request.id);
+  });
+}
