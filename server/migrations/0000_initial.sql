@@ -138,6 +138,22 @@ CREATE TABLE "sessions" (
 	CONSTRAINT "sessions_push_token_has_platform" CHECK (("sessions"."push_token" is null) = ("sessions"."push_platform" is null))
 );
 --> statement-breakpoint
+CREATE TABLE "flow_templates" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"dealer_id" uuid NOT NULL,
+	"name" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "template_steps" (
+	"template_id" uuid NOT NULL,
+	"sequence" integer NOT NULL,
+	"station_id" uuid NOT NULL,
+	"description" text NOT NULL,
+	"expected_minutes" integer,
+	"checklist" text[] NOT NULL,
+	CONSTRAINT "template_steps_template_id_sequence_pk" PRIMARY KEY("template_id","sequence")
+);
+--> statement-breakpoint
 CREATE TABLE "accounts" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"email" text NOT NULL,
@@ -212,6 +228,9 @@ ALTER TABLE "photos" ADD CONSTRAINT "photos_work_order_id_orders_id_fk" FOREIGN 
 ALTER TABLE "photos" ADD CONSTRAINT "photos_note_id_notes_id_fk" FOREIGN KEY ("note_id") REFERENCES "public"."notes"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "photos" ADD CONSTRAINT "photos_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "flow_templates" ADD CONSTRAINT "flow_templates_dealer_id_dealers_id_fk" FOREIGN KEY ("dealer_id") REFERENCES "public"."dealers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "template_steps" ADD CONSTRAINT "template_steps_template_id_flow_templates_id_fk" FOREIGN KEY ("template_id") REFERENCES "public"."flow_templates"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "template_steps" ADD CONSTRAINT "template_steps_station_id_stations_id_fk" FOREIGN KEY ("station_id") REFERENCES "public"."stations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_station_id_stations_id_fk" FOREIGN KEY ("station_id") REFERENCES "public"."stations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_auth_id_accounts_id_fk" FOREIGN KEY ("auth_id") REFERENCES "public"."accounts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -238,9 +257,14 @@ CREATE INDEX "orders_booked_index" ON "orders" USING btree ("booked_start") WHER
 CREATE INDEX "photos_vehicle_id_index" ON "photos" USING btree ("vehicle_id");--> statement-breakpoint
 CREATE INDEX "photos_note_id_index" ON "photos" USING btree ("note_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "flow_templates_name_unique" ON "flow_templates" USING btree ("dealer_id",lower("name"));--> statement-breakpoint
+CREATE INDEX "template_steps_station_id_index" ON "template_steps" USING btree ("station_id");--> statement-breakpoint
 CREATE INDEX "memberships_station_id_index" ON "memberships" USING btree ("station_id");--> statement-breakpoint
 CREATE INDEX "users_dealer_id_index" ON "users" USING btree ("dealer_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "users_active_account_unique" ON "users" USING btree ("auth_id") WHERE "users"."removed_at" is null;--> statement-breakpoint
 CREATE INDEX "preparations_vehicle_id_started_at_index" ON "preparations" USING btree ("vehicle_id","started_at");--> statement-breakpoint
 CREATE INDEX "preparations_dealer_id_finished_at_index" ON "preparations" USING btree ("dealer_id","finished_at");--> statement-breakpoint
-CREATE UNIQUE INDEX "preparations_one_unfinished" ON "preparations" USING btree ("vehicle_id") WHERE "preparations"."finished_at" is null;
+CREATE INDEX "preparations_recency_index" ON "preparations" USING btree ("dealer_id",coalesce("finished_at", "started_at"),"id");--> statement-breakpoint
+CREATE UNIQUE INDEX "preparations_one_unfinished" ON "preparations" USING btree ("vehicle_id") WHERE "preparations"."finished_at" is null;--> statement-breakpoint
+CREATE INDEX "vehicles_dealer_id_updated_at_index" ON "vehicles" USING btree ("dealer_id","updated_at");--> statement-breakpoint
+CREATE INDEX "vehicles_search_index" ON "vehicles" USING gin ("reg_no" gin_trgm_ops,"vin" gin_trgm_ops) WITH (fastupdate=false);

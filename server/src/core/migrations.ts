@@ -16,6 +16,8 @@ export async function migrateDatabase(database: PooledDatabase): Promise<void> {
 
   try {
     await client.query(`select pg_advisory_lock(hashtext('prepline_migrations'))`);
+    // The vehicle search index needs pg_trgm, and a drizzle model cannot declare an extension.
+    await client.query('create extension if not exists pg_trgm');
     await migrate(drizzle(client), { migrationsFolder: MIGRATIONS_DIRECTORY });
     await runJobQueueMigrations({ pgPool: database.$client });
   } finally {

@@ -20,6 +20,11 @@ export const vehicles = pgTable(
   },
   (table) => [
     unique('vehicles_reg_no_unique').on(table.dealerId, table.regNo),
+    index().on(table.dealerId, table.updatedAt),
+    // Without `fastupdate` a search never has to scan a list of pending entries.
+    index('vehicles_search_index')
+      .using('gin', table.regNo.op('gin_trgm_ops'), table.vin.op('gin_trgm_ops'))
+      .with({ fastupdate: false }),
     check('vehicles_reg_no_length', sql`char_length(${table.regNo}) between 2 and 7`),
     check('vehicles_vin_format', sql`${table.vin} ~ '^[A-HJ-NPR-Z0-9]{17}$'`),
   ],
@@ -43,6 +48,11 @@ export const preparations = pgTable(
   (table) => [
     index().on(table.vehicleId, table.startedAt),
     index().on(table.dealerId, table.finishedAt),
+    index('preparations_recency_index').on(
+      table.dealerId,
+      sql`coalesce(${table.finishedAt}, ${table.startedAt})`,
+      table.id,
+    ),
     uniqueIndex('preparations_one_unfinished').on(table.vehicleId).where(isNull(table.finishedAt)),
   ],
 );
