@@ -10,24 +10,24 @@ const TRANSPARENT = '#ffffff00';
 interface Icon {
   fileName: string;
   sizePixels: number;
-  /** The logo's size as a fraction of `sizePixels`. Above 1, the logo's own margin is cropped. */
+  /** The logo's width as a fraction of `sizePixels`. */
   logoScale: number;
   background: string;
 }
 
 const ICONS: Icon[] = [
-  { fileName: 'icon.png', sizePixels: 1024, logoScale: 1, background: INDIGO },
+  { fileName: 'icon.png', sizePixels: 1024, logoScale: 0.62, background: INDIGO },
   // Android launchers may mask everything outside the central 61% of an adaptive icon.
-  { fileName: 'adaptive-icon.png', sizePixels: 1024, logoScale: 0.7, background: TRANSPARENT },
-  { fileName: 'splash-icon.png', sizePixels: 1024, logoScale: 0.8, background: TRANSPARENT },
-  { fileName: 'notification-icon.png', sizePixels: 96, logoScale: 1.4, background: TRANSPARENT },
+  { fileName: 'adaptive-icon.png', sizePixels: 1024, logoScale: 0.44, background: TRANSPARENT },
+  { fileName: 'splash-icon.png', sizePixels: 1024, logoScale: 0.56, background: TRANSPARENT },
+  { fileName: 'notification-icon.png', sizePixels: 96, logoScale: 0.92, background: TRANSPARENT },
 ];
 
 async function renderIcon({ fileName, sizePixels, logoScale, background }: Icon): Promise<void> {
   const logoPixels = Math.round(sizePixels * logoScale);
-  const logo = await sharp(path.join(ASSET_DIRECTORY, 'logo.svg'))
-    .resize(logoPixels)
+  const logo = await sharp(path.join(ASSET_DIRECTORY, 'logo.svg'), { density: 144 })
     .trim()
+    .resize(logoPixels)
     .toBuffer();
 
   await sharp({ create: { width: sizePixels, height: sizePixels, channels: 4, background } })
