@@ -1,6 +1,7 @@
 import { ORDER_STATUSES, PAUSE_REASONS } from '@prepline/contract';
 import { sql } from 'drizzle-orm';
 import {
+  boolean,
   check,
   foreignKey,
   index,
@@ -40,6 +41,8 @@ export const orders = pgTable(
     expectedMinutes: integer(),
     bookedStart: timeColumn(),
     bookedMinutes: integer(),
+    /** Whether the current booking has given its `ready` notice. */
+    hasReadyNotice: boolean().notNull().default(false),
     workedSeconds: integer().notNull().default(0),
     createdAt: timeColumn().notNull(),
     startedAt: timeColumn(),

@@ -1,0 +1,57 @@
+import { getRetentionStart, type OrderSync } from '@prepline/contract';
+import { and, eq, gt, gte, isNull, or, sql } from 'drizzle-orm';
+
+import type { RequestContext, SessionUser } from '../../core/context';
+import { defineQuery } from '../../core/database';
+import { orders } from '../../models/orders';
+import { orderJson } from './orderJson';
+
+const CURSOR_PATTERN = /^\d{1,15}$/;
+
+const isListedForUser = and(
+  eq(orders.dealerId, sql.placeholder('dealerId')),
+  or(isNull(orders.closedAt), gte(orders.closedAt, sql.placeholder('retentionStart'))),
+  sql`(${sql.placeholder('isCoordinator')} or ${orders.stationId} = any(${sql.placeholder('stationIds')}))`,
+);
+
+const getFullSyncQuery = defineQuery((database) =>
+  database.select({ order: orderJson }).from(orders).where(isListedForUser).prepare('full_sync'),
+);
+
+const getDeltaSyncQuery = defineQuery((database) =>
+  database
+    .select({ order: orderJson })
+    .from(orders)
+    .where(and(isListedForUser, gt(orders.revision, sql.placeholder('sinceRevision'))))
+    .prepare('delta_sync'),
+);
+
+/** Returns the revision that a delta continues from, or null when the user needs a full sync. */
+function parseCursor(cursor: string | undefined, user: SessionUser): number | null {
+  if (cursor === undefined || !CURSOR_PATTERN.test(cursor)) return null;
+
+  const revision = Number(cursor);
+  return revision >= user.visibilityRevision && revision <= user.dealerRevision ? revision : null;
+}
+
+export async function syncOrders(
+  { database, clock, user }: RequestContext,
+  since: string | undefined,
+): Promise<OrderSync> {
+  // The revision was read before the rows. The reverse order skips rows committed in between.
+  const cursor = String(user.dealerRevision);
+  const sinceRevision = parseCursor(since, user);
+  if (sinceRevision === user.dealerRevision) return { orders: [], cursor, isFullSync: false };
+
+  const isFullSync = sinceRevision === null;
+  const getQuery = isFullSync ? getFullSyncQuery : getDeltaSyncQuery;
+  const rows = await getQuery(database).execute({
+    dealerId: user.dealerId,
+    retentionStart: getRetentionStart(clock.getTime()),
+    isCoordinator: user.role === 'coordinator',
+    stationIds: user.stationIds,
+    sinceRevision,
+  });
+
+  return { orders: rows.map((row) => row.order), cursor, isFullSync };
+}
