@@ -1,3 +1,14 @@
-import type { Router } from '../core/router';
+import { facilityListSchema } from '@prepline/contract';
 
-export const facilitiesRouter: Router = async () => {};
+import type { Router } from '../core/router';
+import { listFacilities } from '../services/admin/facilities';
+
+export const facilitiesRouter: Router = async (app, { context }) => {
+  app.get(
+    '/facilities',
+    { schema: { response: { 200: facilityListSchema } } },
+    async (request) => ({
+      facilities: await listFacilities(context.database, request.serviceContext.user.dealerId),
+    }),
+  );
+};

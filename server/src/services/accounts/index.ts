@@ -1,0 +1,2 @@
+export { createDealer } from './dealers';
+export { hashPassword } from './passwordHashing';
