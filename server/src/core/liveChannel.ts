@@ -14,14 +14,16 @@ export interface LiveAudience {
   userIds: Set<string>;
 }
 
+export interface ChangeNotification {
+  type: 'changed';
+  dealerId: string;
+  isWholeDealer: boolean;
+  stationIds: string[];
+  userIds: string[];
+}
+
 export type LiveNotification =
-  | {
-      type: 'changed';
-      dealerId: string;
-      isWholeDealer: boolean;
-      stationIds: string[];
-      userIds: string[];
-    }
+  | ChangeNotification
   /** The user's sessions or memberships changed, so their sockets must be checked again. */
   | { type: 'access_changed'; userId: string };
 

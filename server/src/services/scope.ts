@@ -34,6 +34,19 @@ export async function getActiveFacility(
   return facility;
 }
 
+/** Unlike `getActiveFacility`, accepts an archived facility, which still has a history to filter. */
+export async function checkFacilityFilter(
+  database: Database,
+  dealerId: string,
+  facilityId: string | undefined,
+): Promise<void> {
+  if (facilityId === undefined) return;
+
+  const isMatch = and(eq(facilities.id, facilityId), eq(facilities.dealerId, dealerId));
+  const matchCount = await database.$count(facilities, isMatch);
+  if (matchCount === 0) throw createNotFoundError('Facility', facilityId);
+}
+
 export async function getActiveStation(
   database: Database,
   dealerId: string,
@@ -64,12 +77,8 @@ export async function getReadableVehicle(
   const vehicle = rows[0]?.vehicle;
   if (!vehicle) throw createNotFoundError('Vehicle', vehicleId);
 
-  if (
-    !canReadVehicle(
-      user,
-      rows.flatMap(({ stationId }) => stationId ?? []),
-    )
-  ) {
+  const orderStationIds = rows.flatMap(({ stationId }) => stationId ?? []);
+  if (!canReadVehicle(user, orderStationIds)) {
     throw new ApiError('forbidden', `Vehicle ${vehicleId} has no order at the user's stations`);
   }
   return vehicle;

@@ -1,0 +1,64 @@
+import { and, eq, gt, lte, sql, type SQL } from 'drizzle-orm';
+
+import { events } from '../../models/events';
+import { stations } from '../../models/facilities';
+import { orders } from '../../models/orders';
+import { preparations } from '../../models/vehicles';
+import type { InsightPeriod } from './period';
+
+export const leadTimeHours = sql<number>`
+  extract(epoch from ${preparations.finishedAt} - ${preparations.startedAt})::float8 / 3600`;
+
+/** Null without a due date. */
+export const isOnTime = sql<boolean | null>`${preparations.finishedAt} <= ${preparations.dueAt}`;
+
+export function isAtFacility({ facilityId }: InsightPeriod): SQL | undefined {
+  return facilityId === undefined ? undefined : eq(stations.facilityId, facilityId);
+}
+
+/**
+ * Matches the preparations that finished in the period with some work done. They count at each
+ * facility that did work, so that moving a vehicle afterwards does not change past figures.
+ */
+export function isFinishedInPeriod(period: InsightPeriod): SQL | undefined {
+  const isWorkDone = and(
+    eq(orders.preparationId, preparations.id),
+    sql`${orders.status} <> 'cancelled'`,
+    isAtFacility(period),
+  );
+
+  return and(
+    eq(preparations.dealerId, period.dealerId),
+    gt(preparations.finishedAt, period.start),
+    lte(preparations.finishedAt, period.end),
+    // Unlike `exists`, a count is never planned as a hash join over every order in the table.
+    sql`(
+      select count(*) from ${orders} join ${stations} on ${stations.id} = ${orders.stationId}
+      where ${isWorkDone}
+    ) > 0`,
+  );
+}
+
+/**
+ * A lateral subquery with the `queue_minutes` and `worked_minutes` of the outer query's order.
+ * A Start queued offline can be stored after an automatic change that has a later time. Events are
+ * therefore read in the order stored, and each begins no later than any that follows it.
+ */
+export const orderDurations = sql`lateral (
+  select
+    coalesce(sum(minutes) filter (where status in ('bookable', 'booked', 'ready')), 0) as queue_minutes,
+    coalesce(sum(minutes) filter (where status = 'in_progress'), 0) as worked_minutes
+  from (
+    select
+      status,
+      extract(epoch from lag(began_at) over (order by position desc) - began_at)::float8 / 60 as minutes
+    from (
+      select
+        ${events.toValue} as status,
+        ${events.insertionIndex} as position,
+        min(${events.at}) over (order by ${events.insertionIndex} desc) as began_at
+      from ${events}
+      where ${events.workOrderId} = ${orders.id} and ${events.type} = 'status'
+    ) as status_changes
+  ) as status_intervals
+) as durations`;
