@@ -17,6 +17,9 @@ export interface PushFailure {
 }
 
 export interface PushSender {
-  /** Resolves to the messages that failed. Rejects when the outcome of all of them is unknown. */
+  /**
+   * Sends at most 100 messages, and resolves to those that failed. Rejects when the outcome of all
+   * of them is unknown.
+   */
   sendPushes(messages: PushMessage[]): Promise<PushFailure[]>;
 }

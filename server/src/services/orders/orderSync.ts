@@ -4,9 +4,8 @@ import { and, eq, gt, gte, isNull, or, sql } from 'drizzle-orm';
 import type { RequestContext, SessionUser } from '../../core/context';
 import { defineQuery } from '../../core/database';
 import { orders } from '../../models/orders';
+import { parseCounterCursor } from '../counterCursor';
 import { orderJson } from './orderJson';
-
-const CURSOR_PATTERN = /^\d{1,15}$/;
 
 const isListedForUser = and(
   eq(orders.dealerId, sql.placeholder('dealerId')),
@@ -28,9 +27,9 @@ const getDeltaSyncQuery = defineQuery((database) =>
 
 /** Returns the revision that a delta continues from, or null when the user needs a full sync. */
 function parseCursor(cursor: string | undefined, user: SessionUser): number | null {
-  if (cursor === undefined || !CURSOR_PATTERN.test(cursor)) return null;
+  const revision = parseCounterCursor(cursor ?? '');
+  if (revision === null) return null;
 
-  const revision = Number(cursor);
   return revision >= user.visibilityRevision && revision <= user.dealerRevision ? revision : null;
 }
 
