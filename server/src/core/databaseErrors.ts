@@ -3,7 +3,8 @@ import pg from 'pg';
 
 const UNIQUE_VIOLATION = '23505';
 // SQLSTATE classes: connection exception, insufficient resources, operator intervention.
-const UNAVAILABLE_SQLSTATE = /^(08|53|57)/;
+// Codes: the database does not accept connections; it has become read-only after a failover.
+const UNAVAILABLE_SQLSTATE = /^(08|53|57|55000|25006)/;
 const SOCKET_ERROR_CODES = [
   'ECONNREFUSED',
   'ECONNRESET',

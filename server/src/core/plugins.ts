@@ -3,10 +3,14 @@ import cors from '@fastify/cors';
 import helmet from '@fastify/helmet';
 import jwt from '@fastify/jwt';
 import swagger from '@fastify/swagger';
+import websocket from '@fastify/websocket';
 import type { FastifyInstance } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 
 import type { ServerConfig } from './config';
+
+// The only WebSocket message that a client sends is its access token.
+const MAX_WEBSOCKET_MESSAGE_BYTES = 1_024;
 
 export async function registerPlugins(app: FastifyInstance, config: ServerConfig): Promise<void> {
   await app.register(helmet);
@@ -23,6 +27,13 @@ export async function registerPlugins(app: FastifyInstance, config: ServerConfig
       security: [{ bearer: [] }],
     },
     transform: jsonSchemaTransform,
+  });
+  await app.register(websocket, {
+    options: { maxPayload: MAX_WEBSOCKET_MESSAGE_BYTES },
+    // A closing handshake would make shutdown wait for phones that have lost their network.
+    async preClose() {
+      for (const socket of app.websocketServer.clients) socket.terminate();
+    },
   });
 
   if (config.corsOrigins.length > 0) {

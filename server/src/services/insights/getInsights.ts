@@ -113,7 +113,7 @@ export async function getInsights(
 
   const [summary, previousSummary, weeks, stationInsights] = await Promise.all([
     summarizePeriod(database, period),
-    summarizePeriod(database, getPreviousPeriod(period, query.days)),
+    summarizePeriod(database, getPreviousPeriod(period, query)),
     summarizeWeeks(database, period, getWeekStarts(period, query.timeZone)),
     summarizeStations(database, period),
   ]);

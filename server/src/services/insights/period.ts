@@ -1,11 +1,10 @@
 import { tz } from '@date-fns/tz';
 import type { InsightsQuery } from '@prepline/contract';
-import { eachWeekOfInterval, subHours } from 'date-fns';
+import { eachWeekOfInterval, subDays } from 'date-fns';
 
 import type { RequestContext } from '../../core/context';
 import { checkFacilityFilter } from '../scope';
 
-const HOURS_PER_DAY = 24;
 const MONDAY = 1;
 
 /** Covers the times after `start`, up to and including `end`. */
@@ -16,21 +15,26 @@ export interface InsightPeriod {
   end: Date;
 }
 
+function getPeriodStart(end: Date, { days, timeZone }: InsightsQuery): Date {
+  return new Date(subDays(end, days, { in: tz(timeZone) }));
+}
+
 export async function getPeriod(
   { database, user, clock }: RequestContext,
-  { days, facilityId }: InsightsQuery,
+  query: InsightsQuery,
 ): Promise<InsightPeriod> {
+  const { facilityId } = query;
   await checkFacilityFilter(database, user.dealerId, facilityId);
 
   const end = clock.getTime();
-  return { dealerId: user.dealerId, facilityId, start: subHours(end, days * HOURS_PER_DAY), end };
+  return { dealerId: user.dealerId, facilityId, start: getPeriodStart(end, query), end };
 }
 
-export function getPreviousPeriod(period: InsightPeriod, days: number): InsightPeriod {
-  return { ...period, start: subHours(period.start, days * HOURS_PER_DAY), end: period.start };
+export function getPreviousPeriod(period: InsightPeriod, query: InsightsQuery): InsightPeriod {
+  return { ...period, start: getPeriodStart(period.start, query), end: period.start };
 }
 
 export function getWeekStarts({ start, end }: InsightPeriod, timeZone: string): Date[] {
   const weekStarts = eachWeekOfInterval({ start, end }, { weekStartsOn: MONDAY, in: tz(timeZone) });
-  return weekStarts.map((weekStart) => new Date(weekStart.getTime()));
+  return weekStarts.map((weekStart) => new Date(weekStart));
 }
