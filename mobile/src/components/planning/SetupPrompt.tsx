@@ -1,0 +1,36 @@
+import type { Facility } from '@prepline/contract';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '@/components/ui/EmptyState';
+
+export function hasStations(facilities: readonly Facility[]): boolean {
+  return facilities.some((facility) => facility.stations.length > 0);
+}
+
+interface SetupPromptProps {
+  isCompact?: boolean;
+  onLeave?: () => void;
+}
+
+/** Stands in for a form that cannot be filled in before the dealer has a station. */
+export function SetupPrompt({ isCompact, onLeave }: SetupPromptProps): ReactNode {
+  const { t } = useTranslation();
+
+  function openAdmin(): void {
+    onLeave?.();
+    if (router.canDismiss()) router.dismissAll();
+    router.navigate('/admin');
+  }
+
+  return (
+    <EmptyState
+      icon="workshop"
+      title={t('planning.setup.title')}
+      message={t('planning.setup.message')}
+      action={{ label: t('planning.setup.action'), onPress: openAdmin }}
+      isCompact={isCompact}
+    />
+  );
+}
