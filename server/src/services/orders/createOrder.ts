@@ -1,8 +1,11 @@
 import { isBlockedByDependency, type CreateOrderInput, type Order } from '@prepline/contract';
+import { eq } from 'drizzle-orm';
+import { randomUUID } from 'node:crypto';
 
 import type { RequestContext } from '../../core/context';
-import { ApiError } from '../../core/errors';
+import { getOnlyRow } from '../../core/errors';
 import { orders } from '../../models/orders';
+import { createTakenIdError } from '../clientIds';
 import { runUserWrite, type DealerWrite } from '../dealerWrite';
 import { recordEvent } from '../events';
 import { createNotices } from '../notices/createNotices';
@@ -15,9 +18,18 @@ import { getOrder } from './orderJson';
 import type { OrderRow } from './orderRows';
 import { getUnstartedStatus } from './statusChanges';
 
+// Dealers' writes run concurrently, so only the insert itself can tell that an ID is taken.
+async function rejectTakenId(write: DealerWrite, orderId: string): Promise<never> {
+  const rows = await write.database
+    .select({ dealerId: orders.dealerId })
+    .from(orders)
+    .where(eq(orders.id, orderId));
+  throw createTakenIdError('Order', orderId, getOnlyRow(rows).dealerId === write.dealerId);
+}
+
 /** The caller has checked that `input.vehicleId` belongs to the write's dealer. */
 export async function insertOrder(write: DealerWrite, input: CreateOrderInput): Promise<OrderRow> {
-  const { id, vehicleId, stationId, dependsOnId = null, checklist = [] } = input;
+  const { id = randomUUID(), vehicleId, stationId, dependsOnId = null, checklist = [] } = input;
 
   await getActiveStation(write.database, write.dealerId, stationId);
   const dependency = await resolveDependency(write, { vehicleId }, dependsOnId);
@@ -43,7 +55,7 @@ export async function insertOrder(write: DealerWrite, input: CreateOrderInput): 
     })
     .onConflictDoNothing()
     .returning();
-  if (!order) throw new ApiError('duplicate', `An order with id ${id} already exists`);
+  if (!order) return rejectTakenId(write, id);
 
   const checklistItems = checklist.map((label) => ({ label }));
   await insertChecklist(write, order.id, checklistItems);
