@@ -1,10 +1,12 @@
 export const photos = {
   photo: 'Photo',
   taggedPhoto: '{{tag}} photo',
-  open: '{{photo}} by {{name}}',
-  retry: '{{photo}} was not uploaded. Retry',
-  uploading: 'Uploading',
-  retryLabel: 'Retry',
+  thumbnail: {
+    uploaded: '{{photo}} by {{name}}',
+    pending: '{{photo}} by {{name}}, pending',
+    failed: '{{photo}} was not uploaded. Retry',
+  },
+  showAll: 'Show all {{count}} photos',
   notArrived: 'Photo on its way',
   notArrivedShort: 'On its way',
   emptyTitle: 'No photos yet',
@@ -16,7 +18,6 @@ export const photos = {
     unavailableTitle: 'Could not load this photo',
     missingTitle: 'Photo not found',
     missingMessage: 'It may have been deleted with its note.',
-    failed: 'This photo was not uploaded',
   },
   camera: {
     title: 'Vehicle camera',
@@ -27,7 +28,8 @@ export const photos = {
     flashOff: 'Turn flash off',
     saved_one: '{{count}} photo saved',
     saved_other: '{{count}} photos saved',
-    captureFailed: 'That photo was not saved. Take it again.',
+    captureFailed:
+      'That photo was not saved. Check that this phone has free storage, then take it again.',
     deniedTitle: 'Camera access is off',
     deniedMessage:
       'Prepline needs the camera to photograph the vehicle. You can allow it in your phone’s settings.',

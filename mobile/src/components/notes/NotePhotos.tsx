@@ -1,0 +1,52 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { PhotoThumbnail } from '@/components/photos/PhotoThumbnail';
+import { DEFAULT_TILE_SIZE, useTileStyles } from '@/components/photos/PhotoTile';
+import { Icon } from '@/components/ui/Icon';
+import { Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import type { DisplayedNote, DisplayedPhoto } from '@/lib/displayedTypes';
+
+interface NotePhotosProps {
+  note: Pick<DisplayedNote, 'id' | 'workOrderId' | 'photoIds'>;
+  /** The vehicle's photos. One that the note names but that is not here has yet to arrive. */
+  photos: readonly DisplayedPhoto[];
+}
+
+export function NotePhotos({ note, photos }: NotePhotosProps): ReactNode {
+  const source = { orderId: note.workOrderId, noteId: note.id };
+
+  return (
+    <Row wrap>
+      {note.photoIds.map((photoId) => {
+        const photo = photos.find(({ id }) => id === photoId);
+        return photo ? (
+          <PhotoThumbnail key={photoId} photo={photo} source={source} />
+        ) : (
+          <PhotoPlaceholder key={photoId} />
+        );
+      })}
+    </Row>
+  );
+}
+
+function PhotoPlaceholder(): ReactNode {
+  const { t } = useTranslation();
+  const styles = useTileStyles();
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={t('photos.notArrived')}
+      style={[styles.tile, { width: DEFAULT_TILE_SIZE }]}
+    >
+      <Icon name="upload" size={22} />
+      <Text variant="badge" color="textSecondary" align="center" allowFontScaling={false}>
+        {t('photos.notArrivedShort')}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,43 @@
+export const notes = {
+  emptyTitle: 'No notes yet',
+  emptyMessage: 'Tell the next station what you found or did.',
+  emptyReadOnlyMessage: 'Notes that this station writes appear here.',
+  delete: {
+    label: 'Delete your note from {{time}}',
+    title: 'Delete your note from {{time}}?',
+    message: 'It is removed for everyone.',
+    messageWithPhotos_one: 'It is removed for everyone, with its photo.',
+    messageWithPhotos_other: 'It is removed for everyone, with its {{count}} photos.',
+    done: 'Note deleted',
+  },
+  composer: {
+    title: 'New note',
+    textLabel: 'Note',
+    placeholder: 'What did you find or do?',
+    photos: 'Photos',
+    photoCount: '{{count}} of {{maximum}}',
+    camera: 'Camera',
+    library: 'Library',
+    removePhoto: 'Remove photo {{position}}',
+    post: 'Post note',
+    posted: 'Note added',
+    queued: 'Note saved. It is sent when you are back online.',
+    offline: 'No connection. The note is sent when you are back online.',
+    draftRestored: 'This is your saved draft',
+    draftKept: 'Draft saved',
+    draftNotStored: 'This phone is out of storage, so the draft is not saved. Free up some space.',
+    discard: 'Discard',
+    discardTitle: 'Discard your draft for {{regNo}}?',
+    discardMessage: 'Its text and photos are removed from this phone.',
+    photoFailed:
+      'The photo could not be added. Check that this phone has free storage, then try again.',
+    cameraDenied: 'Allow it in settings to take photos. You can still post the note without them.',
+    libraryFailedTitle: 'Your photos did not open',
+    libraryFailed:
+      'Check that Prepline may use them in settings. You can still post the note without photos.',
+  },
+  readOnly: {
+    title: 'Read-only',
+    message: 'Only members of {{station}} can add notes and photos to this order.',
+  },
+} as const;
