@@ -11,6 +11,7 @@ CREATE TABLE "dealers" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"name" text NOT NULL,
 	"revision" bigint DEFAULT 0 NOT NULL,
+	"rename_revision" bigint DEFAULT 0 NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint

@@ -6,6 +6,8 @@ export const dealers = pgTable('dealers', {
   id: idColumn(),
   name: text().notNull(),
   revision: revisionColumn(),
+  /** The revision of the last rename. It counts as a change to every order. */
+  renameRevision: revisionColumn(),
   createdAt: timeColumn().notNull(),
 });
 

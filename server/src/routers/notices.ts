@@ -1,5 +1,6 @@
 import { markNoticesReadSchema, noticePageSchema, noticeQuerySchema } from '@prepline/contract';
 
+import { NO_CONTENT } from '../core/responses';
 import type { Router } from '../core/router';
 import { listNotices, markNoticesRead } from '../services/notices/noticeList';
 
@@ -10,8 +11,12 @@ export const noticesRouter: Router = async (app) => {
     ({ serviceContext, query }) => listNotices(serviceContext, query.cursor),
   );
 
-  app.post('/notices/read', { schema: { body: markNoticesReadSchema } }, async (request, reply) => {
-    await markNoticesRead(request.serviceContext, request.body);
-    return reply.status(204).send();
-  });
+  app.post(
+    '/notices/read',
+    { schema: { body: markNoticesReadSchema, response: NO_CONTENT } },
+    async (request, reply) => {
+      await markNoticesRead(request.serviceContext, request.body);
+      return reply.status(204).send();
+    },
+  );
 };

@@ -1,7 +1,7 @@
-import { getRetentionStart } from '@prepline/contract';
-import { and, eq, gte, inArray, isNull, or, sql } from 'drizzle-orm';
+import { eq, inArray, sql } from 'drizzle-orm';
 
 import { defineQuery } from '../core/database';
+import { dealers } from '../models/dealers';
 import { orders } from '../models/orders';
 import { users } from '../models/users';
 import type { DealerWrite } from './dealerWrite';
@@ -26,12 +26,10 @@ export async function markVehicleChanged(write: DealerWrite, vehicleId: string):
 
 /** Puts every listed order into the next sync, after a change to a name that any of them may show. */
 export async function markListedOrdersChanged(write: DealerWrite): Promise<void> {
-  const isListed = or(isNull(orders.closedAt), gte(orders.closedAt, getRetentionStart(write.now)));
-
   await write.database
-    .update(orders)
-    .set({ revision: write.revision })
-    .where(and(eq(orders.dealerId, write.dealerId), isListed));
+    .update(dealers)
+    .set({ renameRevision: write.revision })
+    .where(eq(dealers.id, write.dealerId));
   write.audience.isWholeDealer = true;
 }
 

@@ -18,6 +18,7 @@ import {
   buildSubquery,
   type JsonFields,
 } from '../../core/sqlJson';
+import { dealers } from '../../models/dealers';
 import { facilities, stations } from '../../models/facilities';
 import { notes } from '../../models/notes';
 import { checklistItems, orders } from '../../models/orders';
@@ -140,7 +141,10 @@ export const orderJson = buildJsonObject<Order>({
     where: eq(checklistItems.workOrderId, orders.id),
     orderBy: [checklistItems.sequence],
   }),
-  revision: orders.revision,
+  revision: buildSubquery(sql`greatest(${orders.revision}, ${dealers.renameRevision})`, {
+    from: dealers,
+    where: eq(dealers.id, orders.dealerId),
+  }),
 });
 
 const getOrderQuery = defineQuery((database) =>

@@ -3,6 +3,7 @@ import { and, eq, gt, gte, isNull, or, sql } from 'drizzle-orm';
 
 import type { RequestContext, SessionUser } from '../../core/context';
 import { defineQuery } from '../../core/database';
+import { dealers } from '../../models/dealers';
 import { orders } from '../../models/orders';
 import { parseCounterCursor } from '../counterCursor';
 import { orderJson } from './orderJson';
@@ -13,6 +14,15 @@ const isListedForUser = and(
   sql`(${sql.placeholder('isCoordinator')} or ${orders.stationId} = any(${sql.placeholder('stationIds')}))`,
 );
 
+// After a rename every order has changed, and every revision is above -1.
+const lastUnchangedRevision = sql`(
+  select case
+    when ${dealers.renameRevision} > ${sql.placeholder('sinceRevision')} then -1
+    else ${sql.placeholder('sinceRevision')}::bigint
+  end
+  from ${dealers} where ${dealers.id} = ${sql.placeholder('dealerId')}
+)`;
+
 const getFullSyncQuery = defineQuery((database) =>
   database.select({ order: orderJson }).from(orders).where(isListedForUser).prepare('full_sync'),
 );
@@ -21,7 +31,7 @@ const getDeltaSyncQuery = defineQuery((database) =>
   database
     .select({ order: orderJson })
     .from(orders)
-    .where(and(isListedForUser, gt(orders.revision, sql.placeholder('sinceRevision'))))
+    .where(and(isListedForUser, gt(orders.revision, lastUnchangedRevision)))
     .prepare('delta_sync'),
 );
 

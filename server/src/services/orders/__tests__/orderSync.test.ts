@@ -174,6 +174,17 @@ describe('a delta', () => {
     ]);
   });
 
+  test('holds an order whose station was renamed, at a higher revision', async () => {
+    await fixture.coordinator.api.send('PATCH', `/admin/stations/${order.stationId}`, {
+      name: 'Service',
+    });
+
+    const { orders } = await syncOrders(fixture.worker, cursor);
+
+    expect(orders).toMatchObject([{ station: { name: 'Service' } }]);
+    expect(orders[0]?.revision).toBeGreaterThan(order.revision);
+  });
+
   test('leaves out an order closed more than 7 days ago', async () => {
     await changeStatus(fixture.worker, order, 'finish');
     server.clock.advanceTime({ days: 8 });
