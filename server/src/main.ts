@@ -11,6 +11,7 @@ import { exitWithError } from './core/exitWithError';
 import { createServer } from './createServer';
 
 const SHUTDOWN_TIMEOUT_MS = 25_000;
+const IDLE_CHECK_INTERVAL_MS = 100;
 
 async function preparePhotoDirectory(directory: string): Promise<void> {
   try {
@@ -33,6 +34,9 @@ function shutDown(app: FastifyInstance, signal: NodeJS.Signals): void {
     app.log.error(`Shutdown did not finish within ${SHUTDOWN_TIMEOUT_MS} ms`);
     process.exit(1);
   }, SHUTDOWN_TIMEOUT_MS).unref();
+
+  // `close` would wait for the keep-alive timeout of each connection that is busy right now.
+  setInterval(() => app.server.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS).unref();
   app.close().catch(exitWithError);
 }
 

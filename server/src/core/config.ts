@@ -25,6 +25,10 @@ export interface ProductionConfig extends ServerConfig {
 }
 
 const requiredSchema = z.string('is required');
+const proxySchema = z.union(
+  [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.enum(['loopback', 'linklocal', 'uniquelocal'])],
+  'must list IP addresses or CIDR ranges, separated by commas',
+);
 const databaseSchema = z.object({
   DATABASE_URL: requiredSchema.regex(/^postgres(ql)?:\/\//, 'must be a postgres:// URL'),
 });
@@ -35,13 +39,19 @@ const environmentSchema = databaseSchema.extend({
       (secret) => new Set(secret).size >= MIN_JWT_SECRET_DISTINCT_CHARACTERS,
       `must have at least ${MIN_JWT_SECRET_DISTINCT_CHARACTERS} distinct characters`,
     ),
-  SMTP_URL: requiredSchema.regex(/^smtps?:\/\//, 'must be an smtp:// or smtps:// URL'),
+  SMTP_URL: requiredSchema.pipe(
+    z.url({ protocol: /^smtps?$/, hostname: /./, error: 'must be an smtp:// or smtps:// URL' }),
+  ),
   MAIL_FROM: requiredSchema.includes('@', 'must contain an e-mail address'),
   PHOTO_DIRECTORY: requiredSchema,
   PUSH_RELAY_URL: z.url({ protocol: /^https?$/, error: 'must be an http(s) URL' }).optional(),
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number('must be a number').int().min(0).max(65_535).default(3000),
-  TRUST_PROXY: z.string().optional(),
+  TRUST_PROXY: z
+    .string()
+    .transform((list) => list.split(',').map((address) => address.trim()))
+    .pipe(z.array(proxySchema))
+    .default([]),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 });
 
@@ -53,7 +63,7 @@ function parseEnvironment<Values>(
   const result = schema.safeParse(Object.fromEntries(nonEmptyEntries));
   if (result.success) return result.data;
 
-  const problems = result.error.issues.map((issue) => `${issue.path.join('.')} ${issue.message}`);
+  const problems = result.error.issues.map((issue) => `${String(issue.path[0])} ${issue.message}`);
   throw new ConfigError(problems.join('\n'));
 }
 
@@ -69,7 +79,7 @@ export function readProductionConfig(environment: NodeJS.ProcessEnv): Production
     jwtSecret: values.JWT_SECRET,
     host: values.HOST,
     port: values.PORT,
-    trustedProxies: values.TRUST_PROXY?.split(',').map((address) => address.trim()) ?? [],
+    trustedProxies: values.TRUST_PROXY,
     corsOrigins: [],
     logLevel: values.LOG_LEVEL,
     smtpUrl: values.SMTP_URL,
