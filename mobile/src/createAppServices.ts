@@ -8,6 +8,7 @@ import { createApi, type Api } from '@/services/api/createApi';
 import { createSessionEndedError } from '@/services/api/errors';
 import { createHttpClient } from '@/services/api/httpClient';
 import { createQueryClient } from '@/services/queryClient';
+import type { ServiceAdapters } from '@/services/serviceAdapters';
 import { createSession, type Session } from '@/services/session/session';
 import type { SessionClient } from '@/services/session/sessionClient';
 import { isCacheKey } from '@/services/storageKeys';
@@ -25,8 +26,8 @@ const SIGN_OUT_RETRY_INTERVAL_MS = 60_000;
 
 export type OrderCommands = QueuedCommands & OnlineCommands;
 
-export interface AppServices {
-  adapters: DeviceAdapters;
+export interface AppServices<Adapters extends ServiceAdapters = DeviceAdapters> {
+  adapters: Adapters;
   api: Api;
   queryClient: QueryClient;
   sessionStore: SessionStore;
@@ -44,13 +45,17 @@ export interface AppServices {
   refreshDetail(orderId: string): Promise<void>;
   /** Reports a queued status change that the server refused because the order had changed. */
   onConflict(listener: (conflict: Conflict) => void): Unsubscribe;
+  /** Resolves when the running sync, the detail fetches after it and their writes have ended. */
+  waitUntilIdle(): Promise<void>;
   /** Restores the session and its data from storage, and syncs in the background. */
   start(): Promise<void>;
   /** Ends all requests, timers and subscriptions. The session stays stored. */
   stop(): void;
 }
 
-export function createAppServices(adapters: DeviceAdapters): AppServices {
+export function createAppServices<Adapters extends ServiceAdapters>(
+  adapters: Adapters,
+): AppServices<Adapters> {
   const { storage, network, lifecycle } = adapters;
   const sessionStore = createSessionStore();
   const ordersStore = createOrdersStore();
@@ -105,7 +110,7 @@ export function createAppServices(adapters: DeviceAdapters): AppServices {
     outboxStore.setState(outboxStore.getInitialState());
     queryClient.clear();
 
-    await endedSync?.waitForWrites();
+    await endedSync?.waitUntilIdle();
     const cacheKeys = (await storage.getAllKeys()).filter(isCacheKey);
     if (cacheKeys.length > 0) await storage.multiRemove(cacheKeys);
     if (endedSync || cacheKeys.length > 0) await adapters.clearImageCache();
@@ -163,6 +168,7 @@ export function createAppServices(adapters: DeviceAdapters): AppServices {
       flush: async () => userSync?.outbox.flush(),
     },
     syncOrders: async () => userSync?.syncOrders(),
+    waitUntilIdle: async () => userSync?.waitUntilIdle(),
     watchDetail: (orderId) => userSync?.detailCache.watchDetail(orderId) ?? (() => undefined),
     refreshDetail: async (orderId) =>
       userSync?.detailCache.refreshDetail(orderId).catch(ignoreError),

@@ -6,7 +6,6 @@ import type {
   VerifyCodeInput,
 } from '@prepline/contract';
 
-import type { DeviceAdapters } from '@/device/adapters';
 import { RequestError } from '@/lib/requestError';
 import { createSerialQueue, ignoreError } from '@/lib/taskQueues';
 
@@ -14,6 +13,7 @@ import { createAuthApi } from '../api/auth';
 import { createSessionEndedError } from '../api/errors';
 import type { HttpClient } from '../api/httpClient';
 import { createMeApi } from '../api/me';
+import type { ServiceAdapters } from '../serviceAdapters';
 import type { SessionState, StateStore } from '../state';
 import { SESSION_USER_KEY } from '../storageKeys';
 import { decodeStoredValue, encodeStoredValue } from '../storedValues';
@@ -44,7 +44,7 @@ export interface SessionController extends Session {
 }
 
 interface SessionOptions {
-  adapters: DeviceAdapters;
+  adapters: ServiceAdapters;
   httpClient: HttpClient;
   sessionStore: StateStore<SessionState>;
   /** Loads the user's data from storage before the status becomes `signed_in`. */

@@ -1,4 +1,4 @@
-import type { Order } from '@prepline/contract';
+import { hasNoteContent, type Order } from '@prepline/contract';
 
 import {
   getDependentItems,
@@ -7,10 +7,12 @@ import {
   isUndelivered,
   type NewOutboxItem,
   type OutboxItem,
+  type PhotoChange,
 } from '@/lib/outboxItems';
 import { RequestError } from '@/lib/requestError';
 
 import { createOutboxSender, type OutboxSenderOptions } from './outboxSender';
+import type { OutboxWriter } from './outboxStorage';
 
 /** What screens do with the outbox. */
 export interface Outbox {
@@ -57,6 +59,19 @@ export function createOutbox(options: OutboxSenderOptions): OutboxController {
     });
   }
 
+  /** Colleagues would otherwise see a placeholder for a photo that never arrives. */
+  async function detachFromNote(
+    writer: OutboxWriter,
+    photo: OutboxItem<PhotoChange>,
+  ): Promise<void> {
+    const note = photo.noteId === null ? undefined : findItem(photo.noteId);
+    if (note?.kind !== 'note' || !isUndelivered(note)) return;
+
+    const photoIds = note.photoIds.filter((photoId) => photoId !== photo.id);
+    if (hasNoteContent(note.text, photoIds.length)) await writer.updateItem(note.id, { photoIds });
+    else await writer.removeItem(note);
+  }
+
   return {
     getItems,
     flush: sender.flush,
@@ -92,12 +107,7 @@ export function createOutbox(options: OutboxSenderOptions): OutboxController {
         const item = findItem(itemId);
         if (!item) return;
 
-        // Colleagues would otherwise see a placeholder for a photo that never arrives.
-        const note = item.kind === 'photo' && item.noteId ? findItem(item.noteId) : undefined;
-        if (note?.kind === 'note' && isUndelivered(note)) {
-          const photoIds = note.photoIds.filter((photoId) => photoId !== item.id);
-          await writer.updateItem(note.id, { photoIds });
-        }
+        if (item.kind === 'photo') await detachFromNote(writer, item);
 
         // Last first: after a crash here, no item is left without the one that it depends on.
         for (const discarded of [item, ...getDependentItems(getItems(), item)].reverse()) {

@@ -7,7 +7,12 @@ import {
   MAX_ATTEMPT_COUNT,
   type OutboxItem,
 } from '@/lib/outboxItems';
-import { hasErrorCode, isConnectionError, type RequestError } from '@/lib/requestError';
+import {
+  hasErrorCode,
+  isConnectionError,
+  type FailureCode,
+  type RequestError,
+} from '@/lib/requestError';
 
 import type { Api } from '../api/createApi';
 import { TokenRefreshError, toRequestError } from '../api/errors';
@@ -16,8 +21,16 @@ import type { OutboxStorage } from './outboxStorage';
 import { createRetryingWorker } from './retryingWorker';
 import { sendOutboxItem } from './sendOutboxItem';
 
+/** Failures that say nothing about the item, and so cost it no attempt. */
+const PAUSING_CODES: FailureCode[] = [
+  'session_ended',
+  'unauthorized',
+  'rate_limited',
+  'unavailable',
+];
+
 export interface OutboxSenderOptions {
-  adapters: Pick<DeviceAdapters, 'clock' | 'photoFiles'>;
+  adapters: Pick<DeviceAdapters, 'clock'>;
   api: Api;
   signal: AbortSignal;
   outboxStorage: OutboxStorage;
@@ -42,7 +55,7 @@ export interface OutboxSender {
 
 export function createOutboxSender(options: OutboxSenderOptions): OutboxSender {
   const { api, outboxStorage, outboxStore, signal } = options;
-  const { clock, photoFiles } = options.adapters;
+  const { clock } = options.adapters;
   const changeWorker = createRetryingWorker(() => sendItems((kind) => kind !== 'photo'), signal);
   const photoWorker = createRetryingWorker(() => sendItems((kind) => kind === 'photo'), signal);
 
@@ -61,7 +74,6 @@ export function createOutboxSender(options: OutboxSenderOptions): OutboxSender {
 
     options.onSent(item, order);
     if (item.kind === 'note') photoWorker.requestRun();
-    if (item.kind === 'photo') await photoFiles.deletePhoto(item.id);
   }
 
   function dropConflictingChanges(item: OutboxItem): Promise<void> {
@@ -81,11 +93,8 @@ export function createOutboxSender(options: OutboxSenderOptions): OutboxSender {
   }
 
   function isPausingError(error: RequestError): boolean {
-    return (
-      error instanceof TokenRefreshError ||
-      hasErrorCode(error, 'session_ended', 'unauthorized', 'rate_limited', 'unavailable') ||
-      (error.code === 'network' && !options.isDeviceConnected())
-    );
+    if (error.code === 'network' && !options.isDeviceConnected()) return true;
+    return PAUSING_CODES.includes(error.code) || error instanceof TokenRefreshError;
   }
 
   /** Rejects with `error` when the queue should retry the item after a delay. */

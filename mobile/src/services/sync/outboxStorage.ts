@@ -106,9 +106,10 @@ export function createOutboxStorage(options: OutboxStorageOptions): OutboxStorag
     },
 
     async removeItem(item) {
+      // The file goes first: without its item, nothing would ever delete it.
+      if (item.kind === 'photo') await photoFiles.deletePhoto(item.id);
       await storage.removeItem(prefix + item.id);
       publishItems(items.filter(({ id }) => id !== item.id));
-      if (item.kind === 'photo') await photoFiles.deletePhoto(item.id);
     },
   };
 

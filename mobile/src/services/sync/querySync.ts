@@ -1,6 +1,8 @@
 import { hashKey, type InfiniteData, type Query, type QueryClient } from '@tanstack/react-query';
 
+import type { FacilitiesApi } from '../api/facilities';
 import { PERSISTED_QUERY_KEYS } from '../queryClient';
+import { queryKeys } from '../queryKeys';
 import type { CacheStorage } from './cacheStorage';
 
 const INVALIDATION_INTERVAL_MS = 2_000;
@@ -13,6 +15,8 @@ export interface QuerySync {
   invalidateLiveQueries(): void;
   /** Refetches what is on screen and stale or failed, after a time offline or in the background. */
   refetchStaleQueries(): void;
+  /** Stations and locations are needed offline by screens that may never have been opened. */
+  prefetchFacilities(): void;
 }
 
 function getEntryName(queryHash: string): string {
@@ -32,6 +36,7 @@ function isLiveQuery(query: Query): boolean {
 
 export function createQuerySync(
   queryClient: QueryClient,
+  facilitiesApi: FacilitiesApi,
   cache: CacheStorage,
   signal: AbortSignal,
 ): QuerySync {
@@ -73,6 +78,11 @@ export function createQuerySync(
         }
       });
       signal.addEventListener('abort', unsubscribe);
+    },
+
+    prefetchFacilities() {
+      const queryFn = facilitiesApi.listFacilities;
+      void queryClient.prefetchQuery({ queryKey: queryKeys.facilities, queryFn });
     },
 
     refetchStaleQueries() {

@@ -1,6 +1,6 @@
-import type { DeviceAdapters } from '@/device/adapters';
 import { ignoreError } from '@/lib/taskQueues';
 
+import type { ServiceAdapters } from '../serviceAdapters';
 import type { SessionClient } from '../session/sessionClient';
 import type { ConnectionState, OrdersState, StateStore } from '../state';
 import { createLiveSocket } from './liveSocket';
@@ -9,7 +9,7 @@ import type { UserSync } from './userSync';
 export const POLL_INTERVAL_MS = 10_000;
 
 interface SyncSchedulerOptions {
-  adapters: DeviceAdapters;
+  adapters: ServiceAdapters;
   client: SessionClient;
   userSync: UserSync;
   connectionStore: StateStore<ConnectionState>;
@@ -60,6 +60,7 @@ export function createSyncScheduler(options: SyncSchedulerOptions): SyncSchedule
     if (!isActive()) return;
 
     querySync.refetchStaleQueries();
+    querySync.prefetchFacilities();
     options.refreshUser();
   }
 

@@ -1,13 +1,13 @@
 import type { Order } from '@prepline/contract';
 import type { QueryClient } from '@tanstack/react-query';
 
-import type { DeviceAdapters } from '@/device/adapters';
 import type { OutboxItem } from '@/lib/outboxItems';
 import { hasErrorCode, isConnectionError, type RequestError } from '@/lib/requestError';
 import { createCoalescedTask, ignoreError } from '@/lib/taskQueues';
 
 import { createApi, type Api } from '../api/createApi';
 import { queryKeys } from '../queryKeys';
+import type { ServiceAdapters } from '../serviceAdapters';
 import type { SessionClient } from '../session/sessionClient';
 import {
   bindStoreToSession,
@@ -32,7 +32,7 @@ export interface Conflict {
 }
 
 interface UserSyncOptions {
-  adapters: DeviceAdapters;
+  adapters: ServiceAdapters;
   userId: string;
   client: SessionClient;
   queryClient: QueryClient;
@@ -55,8 +55,8 @@ export interface UserSync {
   /** Resolves after a sync that started after the call. A failure goes to the store's `syncError`. */
   syncOrders(): Promise<void>;
   reloadAfterRefusal(error: RequestError): Promise<void>;
-  /** Resolves when no storage write is running. */
-  waitForWrites(): Promise<void>;
+  /** Resolves when the running sync, the detail fetches after it and their writes have ended. */
+  waitUntilIdle(): Promise<void>;
 }
 
 export function createUserSync(options: UserSyncOptions): UserSync {
@@ -72,7 +72,7 @@ export function createUserSync(options: UserSyncOptions): UserSync {
     signal,
     getEvictionRank: createEvictionRanking(() => ordersStore.getState().orders),
   });
-  const querySync = createQuerySync(queryClient, cache, signal);
+  const querySync = createQuerySync(queryClient, api.facilities, cache, signal);
   const orderCache = createOrderCache({
     ordersApi: api.orders,
     ordersStore,
@@ -120,6 +120,9 @@ export function createUserSync(options: UserSyncOptions): UserSync {
     waitForOutbox: outbox.waitUntilIdle,
   });
 
+  let lastSync = Promise.resolve();
+  let lastDetailRefresh: Promise<unknown> = Promise.resolve();
+
   /** Refreshes what shows `sentItems`, and only then takes them out of the overlay. */
   async function refreshDetails(sentItems: OutboxItem[]): Promise<void> {
     const photoItems = sentItems.filter((item) => item.kind === 'photo');
@@ -146,12 +149,12 @@ export function createUserSync(options: UserSyncOptions): UserSync {
       outbox.restartExhaustedItems().catch(ignoreError);
       querySync.refetchStaleQueries();
     }
-    refreshDetails(sentItems).catch(ignoreError);
-    prefetchDetails().catch(ignoreError);
+    lastDetailRefresh = Promise.allSettled([refreshDetails(sentItems), prefetchDetails()]);
   });
 
   function syncOrders(): Promise<void> {
-    return runSync().catch(ignoreError);
+    lastSync = runSync().catch(ignoreError);
+    return lastSync;
   }
 
   function reloadAfterRefusal(error: RequestError): Promise<void> {
@@ -177,7 +180,10 @@ export function createUserSync(options: UserSyncOptions): UserSync {
       querySync.restoreQueries(entries);
     },
 
-    async waitForWrites() {
+    async waitUntilIdle() {
+      await lastSync;
+      await lastDetailRefresh;
+      await orderCache.saveList();
       await outboxStorage.waitUntilIdle();
       await cache.waitUntilIdle();
     },
