@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { IconName } from '@/constants/icons';
+import type { Tone } from '@/constants/theme';
+import { useTheme } from '@/hooks/useTheme';
+
+import { Icon } from './Icon';
+import { Row } from './Stack';
+import { Text } from './Text';
+
+interface MetaItemProps {
+  icon: IconName;
+  text: string;
+  tone?: Tone;
+  lineCount?: number;
+}
+
+export function MetaItem({ icon, text, tone, lineCount = 1 }: MetaItemProps): ReactNode {
+  const { colors, tones } = useTheme();
+  const color = tone ? tones[tone].text : colors.textSecondary;
+
+  return (
+    <Row gap="xs" style={styles.item}>
+      <Icon name={icon} size={15} color={color} />
+      <Text variant="caption" numberOfLines={lineCount} style={{ color }}>
+        {text}
+      </Text>
+    </Row>
+  );
+}
+
+export function MetaRow({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <Row wrap style={styles.row}>
+      {children}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  item: { flexShrink: 1, maxWidth: '100%' },
+  row: { columnGap: 12, rowGap: 3 },
+});

@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useOverlayStore } from '@/hooks/useOverlayStore';
+
+import { ConfirmationSheet } from './ConfirmationSheet';
+import { ToastHost } from './ToastHost';
+
+/** Stacks overlays, the confirmation and the toast over the app. Screen readers see the top layer only. */
+export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
+  const overlayLayers = useOverlayStore((state) => state.layers);
+  const confirmation = useOverlayStore((state) => state.confirmation);
+
+  const layers: [string, ReactNode][] = [['navigator', children], ...overlayLayers];
+  if (confirmation)
+    layers.push([
+      'confirmation',
+      <ConfirmationSheet key="confirmation" confirmation={confirmation} />,
+    ]);
+
+  return (
+    <>
+      {layers.map(([id, content], index) => (
+        <View
+          key={id}
+          collapsable={false}
+          aria-hidden={index < layers.length - 1}
+          style={StyleSheet.absoluteFill}
+        >
+          {content}
+        </View>
+      ))}
+      <ToastHost />
+    </>
+  );
+}

@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { IconName } from '@/constants/icons';
+import { SPACING } from '@/constants/theme';
+import { useTheme } from '@/hooks/useTheme';
+
+import { Card } from './Card';
+import { Icon } from './Icon';
+import { Row } from './Stack';
+import { Text } from './Text';
+
+const LONG_VALUE_LENGTH = 9;
+
+interface StatTileProps {
+  icon: IconName;
+  value: string;
+  label: string;
+}
+
+export function StatTile({ icon, value, label }: StatTileProps): ReactNode {
+  const { colors } = useTheme();
+
+  return (
+    <Card style={styles.tile}>
+      <View accessible aria-label={`${label}: ${value}`} style={styles.content}>
+        <Icon name={icon} size={18} color={colors.link} />
+        <Text
+          variant={value.length > LONG_VALUE_LENGTH ? 'labelStrong' : 'section'}
+          align="center"
+          numberOfLines={3}
+          maxFontSizeMultiplier={1.4}
+          style={styles.value}
+        >
+          {value}
+        </Text>
+        <Text variant="caption" color="textSecondary" align="center" maxFontSizeMultiplier={1.4}>
+          {label}
+        </Text>
+      </View>
+    </Card>
+  );
+}
+
+export function StatTileRow({ children }: { children: ReactNode }): ReactNode {
+  return <Row align="stretch">{children}</Row>;
+}
+
+const styles = StyleSheet.create({
+  tile: { flex: 1, paddingHorizontal: SPACING.xs, paddingVertical: 10 },
+  content: { flexGrow: 1, alignItems: 'center', justifyContent: 'space-between', gap: 2 },
+  value: { maxWidth: '100%' },
+});

@@ -1,0 +1,26 @@
+import { createContext, use } from 'react';
+import { StyleSheet, useColorScheme } from 'react-native';
+
+import { DARK_THEME, LIGHT_THEME, type Theme } from '@/constants/theme';
+
+export const ThemeContext = createContext<Theme>(LIGHT_THEME);
+
+export function useSystemTheme(): Theme {
+  return useColorScheme() === 'dark' ? DARK_THEME : LIGHT_THEME;
+}
+
+export function useTheme(): Theme {
+  return use(ThemeContext);
+}
+
+/** Builds a style sheet once per theme, and returns the hook that picks the current one. */
+export function createStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
+  buildStyles: (theme: Theme) => Styles,
+): () => Styles {
+  const lightStyles = StyleSheet.create(buildStyles(LIGHT_THEME));
+  const darkStyles = StyleSheet.create(buildStyles(DARK_THEME));
+
+  return function useStyles() {
+    return useTheme().isDark ? darkStyles : lightStyles;
+  };
+}
