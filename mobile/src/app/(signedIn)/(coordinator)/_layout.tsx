@@ -1,0 +1,1 @@
+export { CoordinatorLayout as default } from '@/components/navigation/CoordinatorLayout';

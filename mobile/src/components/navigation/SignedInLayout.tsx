@@ -1,0 +1,34 @@
+import { Stack } from 'expo-router';
+import { useEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { PushController } from '@/components/notices/PushController';
+import { useAppServices } from '@/hooks/useAppServices';
+import { useFeedback } from '@/hooks/useFeedback';
+import { useDraftRecovery } from '@/hooks/useNoteDrafts';
+import { useUser } from '@/hooks/useSession';
+
+export function SignedInLayout(): ReactNode {
+  const { t } = useTranslation();
+  const services = useAppServices();
+  const { showError } = useFeedback();
+  const user = useUser();
+
+  useDraftRecovery();
+  useEffect(
+    () => services.onConflict(() => showError(t('errors.code.version_conflict'))),
+    [services, showError, t],
+  );
+
+  return (
+    <>
+      <Stack screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="(tabs)" />
+        <Stack.Protected guard={user.role === 'coordinator'}>
+          <Stack.Screen name="(coordinator)" />
+        </Stack.Protected>
+      </Stack>
+      <PushController />
+    </>
+  );
+}

@@ -1,0 +1,15 @@
+export const signIn = {
+  tagline: 'From trade-in to showroom',
+  codeMethod: 'One-time code',
+  passwordMethod: 'Password',
+  email: 'E-mail',
+  password: 'Password',
+  code: 'Code from your e-mail',
+  codeHint: 'If this address has an account, a code is on its way. It works for 10 minutes.',
+  sendCode: 'Send code',
+  resendCode: 'Send a new code',
+  codeResent: 'A new code is on its way',
+  useCode: 'No password, or forgot it? Use a code',
+  submit: 'Sign in',
+  sessionEnded: 'You were signed out. Anything unsent is kept until you sign in again.',
+} as const;

@@ -1,0 +1,43 @@
+import { Image } from 'expo-image';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { SignInForm } from '@/components/signIn/SignInForm';
+import { Banner } from '@/components/ui/Banner';
+import { Screen } from '@/components/ui/Screen';
+import { Column } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { SPACING } from '@/constants/theme';
+import { useHasSessionExpired } from '@/hooks/useSession';
+
+import appIcon from '../../assets/icon.png';
+
+export function SignInScreen(): ReactNode {
+  const { t } = useTranslation();
+  const hasSessionExpired = useHasSessionExpired();
+
+  return (
+    <Screen>
+      <Column align="center" gap="xs" style={styles.brand}>
+        <Image source={appIcon} aria-hidden style={styles.icon} />
+        <Text role="heading" variant="display" maxFontSizeMultiplier={1.4}>
+          {t('common.appName')}
+        </Text>
+        <Text variant="label" color="textSecondary" align="center">
+          {t('signIn.tagline')}
+        </Text>
+      </Column>
+
+      {hasSessionExpired && (
+        <Banner tone="warning" icon="info" message={t('signIn.sessionEnded')} />
+      )}
+      <SignInForm />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  brand: { paddingTop: 56, paddingBottom: SPACING.xl },
+  icon: { width: 80, height: 80, marginBottom: SPACING.sm, borderRadius: 22 },
+});
