@@ -10,7 +10,7 @@ export function useMembers(): UseQueryResult<Member[]> {
 
   return useQuery({
     queryKey: queryKeys.members,
-    queryFn: () => api.admin.listMembers(),
+    queryFn: () => api.members.listMembers(),
     select: ({ members }) => members,
   });
 }

@@ -36,7 +36,8 @@ export function QueryContent<Data>({
     );
   }
 
-  if (query.error) return <ErrorState error={query.error} onRetry={() => query.refetch()} isCompact={isCompact} />;
+  if (query.error)
+    return <ErrorState error={query.error} onRetry={() => query.refetch()} isCompact={isCompact} />;
   return skeleton ?? <SkeletonList lineCount={2} />;
 }
 

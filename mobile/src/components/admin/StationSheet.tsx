@@ -1,0 +1,135 @@
+import {
+  createStationSchema,
+  DEFAULT_IDLE_THRESHOLD_HOURS,
+  MAX_NAME_LENGTH,
+  STATION_KINDS,
+  type Facility,
+  type Station,
+} from '@prepline/contract';
+import { useState, type ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import * as z from 'zod';
+
+import { Chip } from '@/components/ui/Chip';
+import { Field } from '@/components/ui/Field';
+import { FormSheet } from '@/components/ui/FormSheet';
+import { FormTextField } from '@/components/ui/FormTextField';
+import { Row } from '@/components/ui/Stack';
+import { STATION_ICONS } from '@/constants/appearance';
+import { useAdminRefetch } from '@/hooks/useAdminRefetch';
+import { useAppForm } from '@/hooks/useAppForm';
+import { useAppServices } from '@/hooks/useAppServices';
+import { useFeedback } from '@/hooks/useFeedback';
+import { useFormSubmission } from '@/hooks/useFormSubmission';
+import { hasErrorCode } from '@/lib/requestError';
+
+import { AddedNames } from './AddedNames';
+import { DeleteButton } from './DeleteButton';
+
+const stationFormSchema = createStationSchema.omit({ facilityId: true }).extend({
+  idleThresholdHours: z.coerce
+    .number<string>()
+    .pipe(createStationSchema.shape.idleThresholdHours.unwrap()),
+});
+type StationValues = z.output<typeof stationFormSchema>;
+
+interface StationSheetProps {
+  facility: Facility;
+  /** Without it, the sheet adds stations and stays open after each. */
+  station?: Station;
+  onClose: () => void;
+}
+
+export function StationSheet({ facility, station, onClose }: StationSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const { api, adapters } = useAppServices();
+  const { showSuccess } = useFeedback();
+  const refetchAdminData = useAdminRefetch();
+  const [addedNames, setAddedNames] = useState<string[]>([]);
+  const form = useAppForm(stationFormSchema, {
+    name: station?.name ?? '',
+    kind: station?.kind ?? 'workshop',
+    idleThresholdHours: String(station?.idleThresholdHours ?? DEFAULT_IDLE_THRESHOLD_HOURS),
+  });
+  const { field: kindField } = useController({ control: form.control, name: 'kind' });
+
+  async function addStation(values: StationValues): Promise<void> {
+    await api.stations.createStation({ facilityId: facility.id, ...values });
+    void refetchAdminData();
+
+    adapters.haptics.notifySuccess();
+    setAddedNames([values.name, ...addedNames]);
+    form.reset();
+  }
+
+  async function updateStation(stationId: string, values: StationValues): Promise<void> {
+    await api.stations.updateStation(stationId, values);
+    await refetchAdminData();
+
+    showSuccess(t('admin.saved'));
+    onClose();
+  }
+
+  const submission = useFormSubmission(
+    form,
+    (values) => (station ? updateStation(station.id, values) : addStation(values)),
+    (error) =>
+      hasErrorCode(error, 'duplicate') ? { name: 'name', message: t('admin.duplicateName') } : null,
+  );
+
+  return (
+    <FormSheet
+      title={t(station ? 'admin.station.edit' : 'admin.station.new')}
+      subtitle={facility.name}
+      submission={submission}
+      submitLabel={t(station ? 'common.save' : 'common.add')}
+      isDirty={form.formState.isDirty}
+      hasDoneButton={addedNames.length > 0}
+      onClose={onClose}
+    >
+      <AddedNames names={addedNames} />
+      <FormTextField
+        control={form.control}
+        name="name"
+        label={t('admin.station.name')}
+        placeholder={addedNames.length === 0 ? t('admin.station.placeholder') : undefined}
+        characterLimit={MAX_NAME_LENGTH}
+        autoFocus={!station}
+        autoCorrect={false}
+        returnKeyType="done"
+      />
+      <Field label={t('admin.station.kindLabel')}>
+        <Row wrap role="radiogroup" aria-label={t('admin.station.kindLabel')}>
+          {STATION_KINDS.map((kind) => (
+            <Chip
+              key={kind}
+              kind="radio"
+              icon={STATION_ICONS[kind]}
+              label={t(`admin.station.kind.${kind}`)}
+              isSelected={kind === kindField.value}
+              onPress={() => kindField.onChange(kind)}
+            />
+          ))}
+        </Row>
+      </Field>
+      <FormTextField
+        control={form.control}
+        name="idleThresholdHours"
+        label={t('admin.station.idleThreshold')}
+        hint={t('admin.station.idleThresholdHint')}
+        keyboardType="number-pad"
+        selectTextOnFocus
+      />
+      {station && (
+        <DeleteButton
+          label={t('admin.station.delete')}
+          name={station.name}
+          message={t('admin.station.deleteMessage')}
+          onDelete={() => api.stations.deleteStation(station.id)}
+          onDeleted={onClose}
+        />
+      )}
+    </FormSheet>
+  );
+}

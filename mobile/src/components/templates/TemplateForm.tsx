@@ -1,0 +1,77 @@
+import { MAX_NAME_LENGTH, type FlowTemplate } from '@prepline/contract';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { DeleteButton } from '@/components/admin/DeleteButton';
+import { FormFooter } from '@/components/ui/FormFooter';
+import { FormTextField } from '@/components/ui/FormTextField';
+import { ScreenHeader } from '@/components/ui/Header';
+import { Screen } from '@/components/ui/Screen';
+import { useAdminRefetch } from '@/hooks/useAdminRefetch';
+import { useAppForm } from '@/hooks/useAppForm';
+import { useAppServices } from '@/hooks/useAppServices';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useFeedback } from '@/hooks/useFeedback';
+import { useFormSubmission } from '@/hooks/useFormSubmission';
+import { hasErrorCode } from '@/lib/requestError';
+import { templateFormSchema, type TemplateFormValues } from '@/lib/templateForm';
+import { navigateBack } from '@/services/navigation';
+
+import { StepList } from './StepList';
+
+/** A whole screen that edits `template`, or creates one without it. */
+export function TemplateForm({ template }: { template?: FlowTemplate }): ReactNode {
+  const { t } = useTranslation();
+  const { api } = useAppServices();
+  const { showSuccess } = useFeedback();
+  const refetchAdminData = useAdminRefetch();
+  const form = useAppForm(templateFormSchema, {
+    name: template?.name ?? '',
+    steps: template?.steps ?? [],
+  });
+  const { allowLeaving } = useDiscardGuard(form.formState.isDirty);
+
+  function closeScreen(): void {
+    allowLeaving();
+    navigateBack();
+  }
+
+  async function saveTemplate(values: TemplateFormValues): Promise<void> {
+    if (template) await api.templates.updateTemplate(template.id, values);
+    else await api.templates.createTemplate(values);
+    await refetchAdminData();
+
+    showSuccess(t('templates.saved'));
+    closeScreen();
+  }
+
+  const submission = useFormSubmission(form, saveTemplate, (error) =>
+    hasErrorCode(error, 'duplicate') ? { name: 'name', message: t('admin.duplicateName') } : null,
+  );
+
+  return (
+    <Screen
+      header={<ScreenHeader isForm title={t(template ? 'templates.edit' : 'templates.new')} />}
+      footer={<FormFooter label={t('templates.save')} submission={submission} />}
+    >
+      <FormTextField
+        control={form.control}
+        name="name"
+        label={t('templates.name')}
+        placeholder={t('templates.namePlaceholder')}
+        characterLimit={MAX_NAME_LENGTH}
+        returnKeyType="done"
+      />
+      <StepList control={form.control} />
+      {template && (
+        <DeleteButton
+          label={t('templates.delete')}
+          name={template.name}
+          message={t('templates.deleteMessage')}
+          onDelete={() => api.templates.deleteTemplate(template.id)}
+          onDeleted={closeScreen}
+        />
+      )}
+    </Screen>
+  );
+}
