@@ -1,0 +1,48 @@
+import { isFinishedStatus, type FlowStep, type Preparation } from '@prepline/contract';
+import { differenceInCalendarDays } from 'date-fns';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useNow } from '@/hooks/useNow';
+import { getPreparationSteps } from '@/lib/flowSteps';
+
+import { FlowProgress } from './FlowProgress';
+
+interface PreparationProgressProps {
+  flow: readonly FlowStep[];
+  preparation: Preparation;
+}
+
+export function PreparationProgress({ flow, preparation }: PreparationProgressProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const day = differenceInCalendarDays(useNow(), preparation.startedAt) + 1;
+
+  const statuses = getPreparationSteps(flow, preparation.id)
+    .map((step) => step.status)
+    .filter((status) => status !== 'cancelled');
+
+  return (
+    <>
+      {statuses.length > 0 && <FlowProgress statuses={statuses} />}
+      <Row justify="space-between" wrap>
+        <Text variant="caption" color="textSecondary">
+          {statuses.length > 0
+            ? t('flow.progress', {
+                finishedCount: statuses.filter(isFinishedStatus).length,
+                count: statuses.length,
+              })
+            : t('flow.noSteps')}
+        </Text>
+        <Text variant="caption" color="textSecondary">
+          {preparation.finishedAt
+            ? t('flow.finished', { date: formatDate(preparation.finishedAt) })
+            : t('flow.day', { day })}
+        </Text>
+      </Row>
+    </>
+  );
+}

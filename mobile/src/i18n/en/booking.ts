@@ -1,0 +1,20 @@
+export const booking = {
+  title: 'Book a time',
+  otherDate: 'Other date',
+  start: 'Start',
+  otherTime: 'Other time',
+  earlier: 'Earlier times',
+  later: 'Later times',
+  takenSlot: '{{time}}, taken',
+  duration: 'Duration',
+  overlap: 'Overlaps {{regNo}} by {{duration}}.',
+  overlapMany: 'Overlaps {{count}} other bookings.',
+  overlapAllowed: 'You can still book it.',
+  useTime: 'Use {{time}}',
+  thisBooking: 'This booking',
+  noOtherBookings: 'Nothing else is booked this day.',
+  saved: '{{regNo}} is booked for {{time}}',
+  notBookable: 'This order cannot be booked now',
+  notBookableMessage:
+    'It is waiting for another step, has already started, or is not at your station.',
+} as const;

@@ -1,0 +1,15 @@
+export const flow = {
+  title: 'Flow',
+  position: 'step {{position}} of {{stepCount}}',
+  viewAll: 'View all',
+  progress_one: '{{finishedCount}} of {{count}} step done',
+  progress_other: '{{finishedCount}} of {{count}} steps done',
+  day: 'Day {{day}} in preparation',
+  finished: 'Finished {{date}}',
+  after: 'After {{station}}',
+  notBooked: 'Not booked',
+  readOnly: 'Read-only',
+  stepLabel: 'Step {{position}}',
+  noSteps: 'No work is planned yet',
+  earlier: 'Earlier preparation',
+} as const;

@@ -1,0 +1,16 @@
+export const schedule = {
+  title: 'Schedule',
+  station: 'Station',
+  previousDay: 'Previous day',
+  nextDay: 'Next day',
+  chooseDay: 'Choose day: {{day}}',
+  now: 'Now, {{time}}',
+  freeAt: 'Free at {{time}}',
+  bookAt: 'Book {{time}}',
+  emptyDay: 'Nothing is booked. Tap a free time to book a car.',
+  emptyPastDay: 'Nothing was booked this day.',
+  nothingToBook: 'Nothing to book',
+  nothingToBookMessage: 'No order at this station is waiting for a time.',
+  noStations: 'No stations yet',
+  noStationsMessage: 'The schedule shows the bookings of your stations, once you have one.',
+} as const;
