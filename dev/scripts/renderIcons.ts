@@ -3,7 +3,7 @@ import path from 'node:path';
 
 import sharp from 'sharp';
 
-const ASSET_DIRECTORY = path.join(__dirname, '../../mobile/assets');
+const ASSET_DIRECTORY = path.join(import.meta.dirname, '../../mobile/assets');
 const INDIGO = '#5a5ce6';
 const TRANSPARENT = '#ffffff00';
 
@@ -36,4 +36,4 @@ async function renderIcon({ fileName, sizePixels, logoScale, background }: Icon)
     .toFile(path.join(ASSET_DIRECTORY, fileName));
 }
 
-void Promise.all(ICONS.map(renderIcon));
+await Promise.all(ICONS.map(renderIcon));

@@ -23,18 +23,20 @@ export const notes = {
     posted: 'Note added',
     queued: 'Note saved. It is sent when you are back online.',
     offline: 'No connection. The note is sent when you are back online.',
-    draftRestored: 'This is your saved draft',
-    draftKept: 'Draft saved',
     draftNotStored: 'This phone is out of storage, so the draft is not saved. Free up some space.',
-    discard: 'Discard',
+    discard: 'Discard draft',
     discardTitle: 'Discard your draft for {{regNo}}?',
     discardMessage: 'Its text and photos are removed from this phone.',
     photoFailed:
       'The photo could not be added. Check that this phone has free storage, then try again.',
-    cameraDenied: 'Allow it in settings to take photos. You can still post the note without them.',
-    libraryFailedTitle: 'Your photos did not open',
-    libraryFailed:
-      'Check that Prepline may use them in settings. You can still post the note without photos.',
+    camera_denied: {
+      title: 'Camera access is off',
+      message: 'Allow it to take photos. You can still post the note without them.',
+    },
+    picker_failed: {
+      title: 'Could not get the photo',
+      message: 'Check that Prepline may use your photos. You can still post the note without them.',
+    },
   },
   readOnly: {
     title: 'Read-only',

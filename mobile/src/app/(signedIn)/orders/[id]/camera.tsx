@@ -1,0 +1,1 @@
+export { VehicleCameraScreen as default } from '@/screens/VehicleCameraScreen';

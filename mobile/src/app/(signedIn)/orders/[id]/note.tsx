@@ -1,0 +1,1 @@
+export { NoteComposerScreen as default } from '@/screens/NoteComposerScreen';
