@@ -1,4 +1,11 @@
-import { MAX_NAME_LENGTH, normalizeName, stepInputSchema } from '@prepline/contract';
+import {
+  createOrderSchema,
+  idSchema,
+  MAX_NAME_LENGTH,
+  normalizeName,
+  stepInputSchema,
+  type Order,
+} from '@prepline/contract';
 import * as z from 'zod';
 
 /** The fields of `StepFields`. Checklist rows that were left blank are dropped. */
@@ -15,3 +22,33 @@ export const EMPTY_STEP: StepFormValues = {
   expectedMinutes: null,
   checklist: [],
 };
+
+const sequenceSchema = z
+  .string()
+  .transform((text) => (/^\s*\d+\s*$/.test(text) ? Number(text) : NaN))
+  .pipe(createOrderSchema.shape.sequence);
+
+/** `sequence` and `dependsOnId` are null while they follow the vehicle's last order. */
+export const newOrderFormSchema = stepFormSchema.extend({
+  vehicleId: idSchema,
+  sequence: sequenceSchema.nullable(),
+  dependsOnId: z.string().nullable(),
+});
+export type NewOrderFormInput = z.input<typeof newOrderFormSchema>;
+export type NewOrderFormValues = z.output<typeof newOrderFormSchema>;
+
+export const editStepFormSchema = stepFormSchema.extend({ dependsOnId: z.string() });
+export type EditStepFormValues = z.infer<typeof editStepFormSchema>;
+
+/** The value of `dependsOnId` in a form for a step that depends on nothing. */
+export const NO_DEPENDENCY = '';
+
+export function getEditStepValues(order: Order): EditStepFormValues {
+  return {
+    stationId: order.stationId,
+    description: order.description,
+    expectedMinutes: order.expectedMinutes,
+    checklist: order.checklist.map((item) => item.label),
+    dependsOnId: order.dependsOnId ?? NO_DEPENDENCY,
+  };
+}

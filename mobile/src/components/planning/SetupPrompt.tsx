@@ -21,7 +21,7 @@ export function SetupPrompt({ isCompact, onLeave }: SetupPromptProps): ReactNode
   function openAdmin(): void {
     onLeave?.();
     if (router.canDismiss()) router.dismissAll();
-    router.navigate('/admin');
+    router.navigate('/admin?section=facilities');
   }
 
   return (

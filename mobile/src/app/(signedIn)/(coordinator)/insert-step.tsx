@@ -1,0 +1,1 @@
+export { InsertStepScreen as default } from '@/screens/InsertStepScreen';

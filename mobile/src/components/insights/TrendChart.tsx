@@ -1,0 +1,101 @@
+import type { Insights } from '@prepline/contract';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import Svg, { G, Rect, Text as SvgText } from 'react-native-svg';
+
+import { Column, Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
+import { TYPOGRAPHY } from '@/constants/theme';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useTheme } from '@/hooks/useTheme';
+import { convertLeadTime, formatLeadTime, type LeadTimeUnit } from '@/lib/leadTime';
+
+const CHART_HEIGHT = 116;
+const LABEL_HEIGHT = 20;
+const MIN_BAR_HEIGHT = 4;
+const BAR_RADIUS = 5;
+const BAR_GAP_PERCENT = 1.8;
+/** With more weeks than this, only the highest bar has room for its value. */
+const MAX_LABELLED_WEEK_COUNT = 6;
+
+interface TrendChartProps {
+  weeks: Insights['weeks'];
+  unit: LeadTimeUnit;
+}
+
+export function TrendChart({ weeks, unit }: TrendChartProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const { colors } = useTheme();
+
+  const weekHours = weeks.map((week) => week.leadTimeHours ?? 0);
+  const maxHours = Math.max(...weekHours);
+  const slotPercent = (100 + BAR_GAP_PERCENT) / weeks.length;
+  const barPercent = slotPercent - BAR_GAP_PERCENT;
+  const weekSummaries = weeks.map(({ startsAt, leadTimeHours }) =>
+    t('insights.chart.week', {
+      date: formatDate(startsAt),
+      value:
+        leadTimeHours === null ? t('insights.chart.noVehicles') : formatLeadTime(t, leadTimeHours),
+    }),
+  );
+
+  function renderBar(
+    { startsAt, leadTimeHours: hours }: Insights['weeks'][number],
+    index: number,
+  ): ReactNode {
+    const height = Math.max(
+      MIN_BAR_HEIGHT,
+      hours ? (hours / maxHours) * (CHART_HEIGHT - LABEL_HEIGHT) : 0,
+    );
+    const fill = index === weeks.length - 1 ? colors.primary : colors.primaryMuted;
+    const isLabelled =
+      weeks.length <= MAX_LABELLED_WEEK_COUNT || index === weekHours.indexOf(maxHours);
+
+    return (
+      <G key={startsAt}>
+        <Rect
+          x={`${index * slotPercent}%`}
+          y={CHART_HEIGHT - height}
+          width={`${barPercent}%`}
+          height={height}
+          rx={Math.min(BAR_RADIUS, height / 2)}
+          fill={hours === null ? colors.outline : fill}
+        />
+        {isLabelled && hours !== null && (
+          <SvgText
+            x={`${index * slotPercent + barPercent / 2}%`}
+            y={CHART_HEIGHT - height - BAR_RADIUS}
+            textAnchor="middle"
+            fontFamily={TYPOGRAPHY.badge.fontFamily}
+            fontSize={TYPOGRAPHY.badge.fontSize}
+            fill={colors.textSecondary}
+          >
+            {String(convertLeadTime(hours, unit))}
+          </SvgText>
+        )}
+      </G>
+    );
+  }
+
+  return (
+    <Column
+      accessible
+      role="img"
+      aria-label={t('insights.chart.summary', { weeks: weekSummaries.join(' ') })}
+      gap="sm"
+    >
+      <Svg width="100%" height={CHART_HEIGHT}>
+        {weeks.map(renderBar)}
+      </Svg>
+      <Row justify="space-between">
+        <Text variant="caption" color="textSecondary">
+          {weeks[0] && formatDate(weeks[0].startsAt)}
+        </Text>
+        <Text variant="caption" color="textSecondary">
+          {t('insights.chart.thisWeek')}
+        </Text>
+      </Row>
+    </Column>
+  );
+}

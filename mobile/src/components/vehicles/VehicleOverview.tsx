@@ -1,0 +1,81 @@
+import type { Preparation, Vehicle } from '@prepline/contract';
+import { differenceInMinutes } from 'date-fns';
+import type { ReactNode } from 'react';
+
+import { Badge } from '@/components/ui/Badge';
+import { Card } from '@/components/ui/Card';
+import { Column, Row } from '@/components/ui/Stack';
+import { StatTile, StatTileRow } from '@/components/ui/StatTile';
+import { Text } from '@/components/ui/Text';
+import { useDescriptionContext } from '@/hooks/useDescriptionContext';
+import { useFacilities } from '@/hooks/useFacilities';
+import { describePreparation } from '@/lib/boardEntry';
+import { getVehicleName } from '@/lib/formatters';
+import { formatLeadTime } from '@/lib/leadTime';
+
+import { Plate } from './Plate';
+
+interface VehicleOverviewProps {
+  vehicle: Vehicle;
+  preparation: Preparation;
+}
+
+export function VehicleOverview({ vehicle, preparation }: VehicleOverviewProps): ReactNode {
+  const context = useDescriptionContext();
+  const { data: facilities } = useFacilities();
+  const { t, formatters } = context;
+  const { startedAt, dueAt, finishedAt } = preparation;
+
+  const name = getVehicleName(vehicle);
+  const facilityName = facilities?.find(({ id }) => id === vehicle.facilityId)?.name;
+  const notSet = t('vehicles.detail.notSet');
+
+  return (
+    <>
+      <Card>
+        <Row justify="space-between" wrap>
+          <Plate regNo={vehicle.regNo} size="large" />
+          <Badge {...describePreparation(context, preparation)} />
+        </Row>
+        <Column>
+          {name !== '' && <Text variant="section">{name}</Text>}
+          {vehicle.vin !== null && (
+            <Text variant="small" color="textSecondary" selectable>
+              {t('vehicles.detail.vin', { vin: vehicle.vin })}
+            </Text>
+          )}
+          {facilityName !== undefined && (
+            <Text variant="small" color="textSecondary">
+              {facilityName}
+            </Text>
+          )}
+        </Column>
+      </Card>
+      <StatTileRow>
+        <StatTile
+          icon="location"
+          label={t('vehicles.detail.location')}
+          value={vehicle.locationText || notSet}
+        />
+        <StatTile
+          icon="calendar"
+          label={t('vehicles.detail.arrived')}
+          value={formatters.formatDate(startedAt)}
+        />
+        {finishedAt === null ? (
+          <StatTile
+            icon="flag"
+            label={t('vehicles.detail.due')}
+            value={dueAt ? formatters.formatDate(dueAt) : notSet}
+          />
+        ) : (
+          <StatTile
+            icon="speed"
+            label={t('vehicles.timeToReady')}
+            value={formatLeadTime(t, differenceInMinutes(finishedAt, startedAt) / 60, 'short')}
+          />
+        )}
+      </StatTileRow>
+    </>
+  );
+}
