@@ -67,6 +67,9 @@ export async function renderApp(options: RenderAppOptions = {}): Promise<Rendere
   const clockOffsetMs = now.getTime() - Date.now();
   const getTime = (): Date => new Date(Date.now() + clockOffsetMs);
 
+  // The app syncs in the background, so no test can wrap all of its updates in `act`.
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+
   const server = new InMemoryServer(createDealerData(options), getTime);
   connectServer(server);
   prepareServer?.(server);
