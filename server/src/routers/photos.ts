@@ -8,6 +8,12 @@ import {
   type UploadPhotoInput,
 } from '@prepline/contract';
 import type { FastifyRequest } from 'fastify';
+import { randomUUID } from 'node:crypto';
+import { createWriteStream } from 'node:fs';
+import { rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { pipeline } from 'node:stream/promises';
 
 import { ApiError } from '../core/errors';
 import type { Router } from '../core/router';
@@ -17,48 +23,58 @@ import { readPhoto } from '../services/photos/readPhoto';
 import { uploadPhoto } from '../services/photos/uploadPhoto';
 
 const MULTIPART_LIMITS = { fileSize: MAX_PHOTO_BYTES, files: 1, fields: 20, fieldSize: 200 };
+// Leaves room for the text fields. The parser reports an oversized file only after reading all of it.
+const MAX_BODY_BYTES = MAX_PHOTO_BYTES + 100_000;
 
-interface Upload {
-  input: UploadPhotoInput;
-  filePath: string;
+interface MultipartBody {
+  fields: Record<string, unknown>;
+  hasFile: boolean;
+}
+
+function createTooLargeError(): ApiError {
+  return new ApiError('too_large', `A photo must have at most ${MAX_PHOTO_BYTES} bytes`);
 }
 
 function convertMultipartError(request: FastifyRequest, error: NodeJS.ErrnoException): ApiError {
-  if (error.code === 'FST_REQ_FILE_TOO_LARGE') {
-    return new ApiError('too_large', `A photo must have at most ${MAX_PHOTO_BYTES} bytes`);
-  }
+  if (error.code === 'FST_REQ_FILE_TOO_LARGE') return createTooLargeError();
   if (error.syscall !== undefined) return reportStorageFailure(request.serviceContext, error);
   return new ApiError('invalid_input', `The multipart body is not valid: ${error.message}`);
 }
 
-function parseFields(fields: Record<string, unknown>): UploadPhotoInput {
-  const entries = Object.entries(fields).map(([name, part]) => [
-    name,
-    part instanceof Object && 'value' in part ? part.value : part,
-  ]);
+/** Streams the file part to `filePath`, so that an upload in progress holds no memory. */
+async function readParts(request: FastifyRequest, filePath: string): Promise<MultipartBody> {
+  const body: MultipartBody = { fields: {}, hasFile: false };
 
-  const result = uploadPhotoSchema.safeParse(Object.fromEntries(entries));
-  if (!result.success) throw createValidationError(result.error);
-  return result.data;
+  for await (const part of request.parts()) {
+    if (part.type === 'file') {
+      await pipeline(part.file, createWriteStream(filePath, { flags: 'wx', mode: 0o600 }));
+      body.hasFile = part.fieldname === 'file';
+    } else {
+      if (part.fieldname in body.fields) throw new Error(`${part.fieldname} must occur once`);
+      body.fields[part.fieldname] = part.value;
+    }
+  }
+  return body;
 }
 
-/** Streams the file to a temporary file, so that uploads in progress hold no memory. */
-async function receiveUpload(request: FastifyRequest): Promise<Upload> {
+async function receiveUpload(request: FastifyRequest, filePath: string): Promise<UploadPhotoInput> {
   if (!request.isMultipart()) {
     throw new ApiError('unsupported_media_type', 'The body must be multipart/form-data');
   }
+  if (Number(request.headers['content-length']) > MAX_BODY_BYTES) throw createTooLargeError();
 
-  const { files, values } = await request
-    .saveRequestFiles()
-    .catch((error) => Promise.reject(convertMultipartError(request, error)));
-
-  const file = files.find(({ fieldname }) => fieldname === 'file');
-  if (!file) {
+  const { fields, hasFile } = await readParts(request, filePath).catch((error) => {
+    throw convertMultipartError(request, error);
+  });
+  if (!hasFile) {
     throw new ApiError('invalid_input', 'file: is required', {
       fieldErrors: { file: 'is required' },
     });
   }
-  return { input: parseFields(values), filePath: file.filepath };
+
+  const result = uploadPhotoSchema.safeParse(fields);
+  if (!result.success) throw createValidationError(result.error);
+  return result.data;
 }
 
 export const photosRouter: Router = async (app) => {
@@ -68,8 +84,14 @@ export const photosRouter: Router = async (app) => {
     '/photos',
     { schema: { consumes: ['multipart/form-data'], response: { 200: uploadedPhotoSchema } } },
     async (request) => {
-      const { input, filePath } = await receiveUpload(request);
-      return uploadPhoto(request.serviceContext, input, filePath);
+      const filePath = path.join(tmpdir(), `prepline-upload-${randomUUID()}`);
+
+      try {
+        const input = await receiveUpload(request, filePath);
+        return await uploadPhoto(request.serviceContext, input, filePath);
+      } finally {
+        await rm(filePath, { force: true });
+      }
     },
   );
 

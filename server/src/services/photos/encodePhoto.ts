@@ -7,11 +7,13 @@ import {
 import { createReadStream } from 'node:fs';
 import { buffer } from 'node:stream/consumers';
 import pLimit from 'p-limit';
-import sharp from 'sharp';
+import sharp, { type Metadata } from 'sharp';
 
 import { ApiError } from '../../core/errors';
 
-export const THUMBNAIL_LONG_EDGE_PIXELS = 480;
+const THUMBNAIL_LONG_EDGE_PIXELS = 480;
+// Resizing buffers hundreds of rows, so its memory grows with the width whatever the pixel count.
+const MAX_INPUT_EDGE_PIXELS = 20_000;
 
 // JPEG, PNG and WebP. libvips would also parse SVG, TIFF and others, which no camera produces.
 const PHOTO_SIGNATURE = /^(\xff\xd8\xff|\x89PNG|RIFF.{4}WEBP)/s;
@@ -31,14 +33,11 @@ function rejectUnreadableImage(): never {
   throw new ApiError('unsupported_media_type', 'file must be a complete JPEG, PNG or WebP image');
 }
 
-async function readPixelCount(filePath: string): Promise<number> {
+async function readMetadata(filePath: string): Promise<Metadata> {
   const signature = await buffer(createReadStream(filePath, { end: SIGNATURE_BYTES - 1 }));
   if (!PHOTO_SIGNATURE.test(signature.toString('latin1'))) rejectUnreadableImage();
 
-  const { width, height } = await sharp(filePath, { limitInputPixels: false })
-    .metadata()
-    .catch(rejectUnreadableImage);
-  return width * height;
+  return sharp(filePath, { limitInputPixels: false }).metadata().catch(rejectUnreadableImage);
 }
 
 // sharp writes no metadata unless it is asked to.
@@ -52,15 +51,17 @@ function encodeJpeg(input: string | Buffer, longEdgePixels: number): Promise<Buf
 
 /** Converts an uploaded file to upright JPEGs without metadata. */
 export async function encodePhoto(filePath: string): Promise<EncodedPhoto> {
-  const pixelCount = await readPixelCount(filePath);
-  if (pixelCount > MAX_PHOTO_PIXELS) {
+  const { width, height } = await readMetadata(filePath);
+  const longEdgePixels = Math.max(width, height);
+
+  if (width * height > MAX_PHOTO_PIXELS || longEdgePixels > MAX_INPUT_EDGE_PIXELS) {
     throw new ApiError(
       'too_large',
-      `A photo must have at most ${MAX_PHOTO_PIXELS} pixels; received ${pixelCount}`,
+      `A photo must have at most ${MAX_PHOTO_PIXELS} pixels, and ${MAX_INPUT_EDGE_PIXELS} along an edge; received ${width}×${height}`,
     );
   }
 
-  const limit = pixelCount > PHOTO_LONG_EDGE_PIXELS ** 2 ? limitLargeImages : limitResizedImages;
+  const limit = longEdgePixels > PHOTO_LONG_EDGE_PIXELS ? limitLargeImages : limitResizedImages;
   return limit(async () => {
     const full = await encodeJpeg(filePath, PHOTO_LONG_EDGE_PIXELS).catch(rejectUnreadableImage);
     return { full, thumbnail: await encodeJpeg(full, THUMBNAIL_LONG_EDGE_PIXELS) };
