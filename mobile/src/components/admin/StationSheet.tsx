@@ -75,7 +75,9 @@ export function StationSheet({ facility, station, onClose }: StationSheetProps):
     form,
     (values) => (station ? updateStation(station.id, values) : addStation(values)),
     (error) =>
-      hasErrorCode(error, 'duplicate') ? { name: 'name', message: t('admin.duplicateName') } : null,
+      hasErrorCode(error, 'duplicate')
+        ? { name: 'name', message: t('common.duplicateName') }
+        : null,
   );
 
   return (

@@ -15,7 +15,7 @@ export function PhoneSection(): ReactNode {
   return (
     <ListSection title={t('profile.phone.title')}>
       <ListRow
-        icon={unsentCount > 0 ? 'upload' : 'synced'}
+        icon={unsentCount > 0 ? 'uploadOutline' : 'syncedOutline'}
         title={t('profile.phone.unsent')}
         detail={
           unsentCount > 0
@@ -24,7 +24,7 @@ export function PhoneSection(): ReactNode {
         }
         onPress={() => router.navigate('/unsent')}
       />
-      <ListRow icon="info" title={t('profile.phone.version')} detail={appVersion} />
+      <ListRow icon="infoOutline" title={t('profile.phone.version')} detail={appVersion} />
     </ListSection>
   );
 }

@@ -46,7 +46,7 @@ export function TemplateForm({ template }: { template?: FlowTemplate }): ReactNo
   }
 
   const submission = useFormSubmission(form, saveTemplate, (error) =>
-    hasErrorCode(error, 'duplicate') ? { name: 'name', message: t('admin.duplicateName') } : null,
+    hasErrorCode(error, 'duplicate') ? { name: 'name', message: t('common.duplicateName') } : null,
   );
 
   return (

@@ -42,7 +42,7 @@ export function NameSheet(props: NameSheetProps): ReactNode {
   }
 
   const submission = useFormSubmission(form, saveName, (error) =>
-    hasErrorCode(error, 'duplicate') ? { name: 'name', message: t('admin.duplicateName') } : null,
+    hasErrorCode(error, 'duplicate') ? { name: 'name', message: t('common.duplicateName') } : null,
   );
 
   return (

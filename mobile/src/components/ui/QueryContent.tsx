@@ -47,7 +47,7 @@ export function StaleDataBanner({ query }: { query: QueryState<unknown> }): Reac
   const isOffline = useIsOffline();
 
   if (isOffline)
-    return <Banner tone="warning" icon="offline" message={t('admin.staleData.offline')} />;
+    return <Banner tone="warning" icon="offline" message={t('common.staleData.offline')} />;
   if (!query.error) return null;
 
   const retryAction = { label: t('common.tryAgain'), onPress: () => void query.refetch() };
@@ -55,7 +55,7 @@ export function StaleDataBanner({ query }: { query: QueryState<unknown> }): Reac
     <Banner
       tone="warning"
       icon="warning"
-      message={t('admin.staleData.failed')}
+      message={t('common.staleData.failed')}
       action={retryAction}
     />
   );

@@ -1,10 +1,5 @@
 export const admin = {
   title: 'Admin',
-  duplicateName: 'This name is already in use',
-  staleData: {
-    offline: 'No connection. Showing what was saved.',
-    failed: 'Could not refresh. Showing what was saved.',
-  },
   sections: { facilities: 'Facilities', members: 'Members', templates: 'Templates' },
   added: 'Added',
   saved: 'Changes saved',

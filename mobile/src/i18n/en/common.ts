@@ -23,6 +23,11 @@ export const common = {
   decrease: 'Decrease {{label}}',
   increase: 'Increase {{label}}',
   labelWithValue: '{{label}}: {{value}}',
+  duplicateName: 'This name is already in use',
+  staleData: {
+    offline: 'No connection. Showing what was saved.',
+    failed: 'Could not refresh. Showing what was saved.',
+  },
   discard: {
     title: 'Discard your changes?',
     message: 'What you entered here has not been saved.',
