@@ -1,5 +1,7 @@
 import 'react-native-gesture-handler/jestSetup';
 
+import { setMaxListeners } from 'node:events';
+
 import { configure } from '@testing-library/react-native';
 import { AppState, Linking } from 'react-native';
 
@@ -67,6 +69,9 @@ Object.assign(globalThis, {
   XMLHttpRequest: MockXMLHttpRequest,
   WebSocket: MockWebSocket,
 });
+
+// Node warns above ten listeners on the session's abort signal. React Native has no such limit.
+setMaxListeners(0);
 
 configure({ asyncUtilTimeout: 15_000 });
 

@@ -42,7 +42,7 @@ export class MockXMLHttpRequest {
   onloadend: (() => void) | null = null;
   onerror: (() => void) | null = null;
   onabort: (() => void) | null = null;
-  readonly upload = { addEventListener: () => undefined };
+  readonly upload = { addEventListener: () => undefined, removeEventListener: () => undefined };
 
   private method = '';
   private url = '';
