@@ -178,6 +178,18 @@ describe('details', () => {
     },
   );
 
+  test('the error of a detail that was opened offline clears on reconnect', async () => {
+    const { phone, order } = await startScenario(server);
+    const hasError = () => phone.services.ordersStore.getState().detailErrors.has(order.id);
+    phone.setConnected(false);
+    phone.services.watchDetail(order.id);
+    await waitUntil(hasError);
+
+    phone.setConnected(true);
+
+    await expect.poll(hasError).toBe(false);
+  });
+
   test('a change prefetches only the detail that changed', async () => {
     const { phone, order, fixture, facility, coordinator } = await startScenario(server);
     await createOrder(fixture, { vehicleId: (await insertVehicle(server, facility)).id });

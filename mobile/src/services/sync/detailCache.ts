@@ -85,8 +85,9 @@ export function createDetailCache(options: DetailCacheOptions): DetailCache {
   }
 
   function isCurrent(orderId: string): boolean {
-    const { orders, details } = ordersStore.getState();
+    const { orders, details, detailErrors } = ordersStore.getState();
     const detail = details.get(orderId);
+    if (detailErrors.has(orderId)) return false;
 
     // A read-only detail of a listed order predates the membership that lists it.
     if (!detail || detail.isReadOnly) return false;
@@ -131,6 +132,7 @@ export function createDetailCache(options: DetailCacheOptions): DetailCache {
 
   function refreshDetail(orderId: string): Promise<void> {
     forcedOrderIds.add(orderId);
+    setError(orderId, null);
     return refreshIfOutdated(orderId);
   }
 

@@ -17,7 +17,7 @@ const SILENCE_TIMEOUT_MS = 2 * LIVE_HEARTBEAT_INTERVAL_MS + 5_000;
 
 interface LiveSocketOptions {
   adapters: Pick<DeviceAdapters, 'apiUrl' | 'openSocket'>;
-  client: SessionClient;
+  client: Pick<SessionClient, 'signal' | 'getAccessToken' | 'replaceAccessToken'>;
   /** Also called on each connect, because changes may have been missed before it. */
   onChanged(): void;
 }
