@@ -6,6 +6,7 @@ import { createRelayPushSender } from './adapters/relayPushSender';
 import { createSmtpMailer } from './adapters/smtpMailer';
 import { systemClock } from './adapters/systemClock';
 import { readProductionConfig } from './core/config';
+import { unwrapQueryError } from './core/databaseErrors';
 import { ConfigError } from './core/errors';
 import { exitWithError } from './core/exitWithError';
 import { createServer } from './createServer';
@@ -54,7 +55,12 @@ async function runServer(): Promise<void> {
     app.log.warn('Push is off because PUSH_RELAY_URL is not set; notices are still stored');
   }
 
-  // The handlers stay installed, because npm forwards a second copy of a terminal's signal.
+  // graphile-worker does not handle the rejection when a job ends while the database is down.
+  process.on('unhandledRejection', (error) => {
+    app.log.error({ err: unwrapQueryError(error) }, 'Unhandled rejection');
+  });
+
+  // The signal handlers stay installed, because npm forwards a second copy of a terminal's signal.
   for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, (name) => shutDown(app, name));
   await start().catch(rejectListenFailure);
 }
