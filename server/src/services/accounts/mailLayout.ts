@@ -16,11 +16,11 @@ export interface MailContent {
 // Mail clients ignore style sheets, so every style is inline.
 const STYLES = {
   body: 'margin:0;padding:32px 16px;background:#f1f5f9;color:#0f172a;font:16px/1.5 Roboto,Helvetica,Arial,sans-serif',
-  card: 'max-width:440px;margin:0 auto;padding:32px;background:#ffffff;border-radius:16px',
+  card: 'max-width:440px;margin:0 auto;padding:24px;background:#ffffff;border-radius:16px',
   brand: 'margin:0;color:#4f46e5;font-size:18px;font-weight:700',
   heading: 'margin:24px 0 8px;font-size:24px;line-height:1.25',
   highlight:
-    'margin:24px 0;padding:16px;background:#eef2ff;border-radius:12px;font-size:24px;font-weight:700;text-align:center;word-break:break-word',
+    'margin:24px 0;padding:16px;background:#eef2ff;border-radius:12px;font-size:20px;font-weight:700;text-align:center;word-break:break-word',
   footer: 'margin:24px 0 0;color:#475569;font-size:14px',
 };
 
