@@ -25,6 +25,7 @@ interface QueryContentProps<Data> {
 export function QueryContent<Data>({
   query,
   skeleton,
+  isCompact,
   children,
 }: QueryContentProps<Data>): ReactNode {
   if (query.data !== undefined) {
