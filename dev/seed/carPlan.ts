@@ -34,8 +34,8 @@ export interface CarPlan {
   dueAt?: Date;
   /** Scales the stations' typical queue times. */
   queueFactor?: number;
-  /** Leaves out the checklists, each item of which takes a request to tick. */
-  omitsChecklists?: boolean;
+  /** Saves requests: the steps have no checklists and start without an earlier booking. */
+  isAbridged?: boolean;
   paint?: Paint;
   /** Tagged photos taken during the first step. */
   views?: CarView[];

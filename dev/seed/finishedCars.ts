@@ -5,6 +5,7 @@ import type { FlowName } from './dealerLayout';
 import { getDayTime } from './workingTime';
 
 const HISTORY_DAYS = 90;
+const CAR_COUNT = 60;
 const OLDEST_QUEUE_FACTOR = 2.1;
 const NEWEST_QUEUE_FACTOR = 1;
 const PLATE_LETTERS = 'ABCDEFGHJKLMNPRSTUWXYZ';
@@ -22,12 +23,12 @@ const NAMES = [
   'Volvo XC40',
   'Ford Kuga',
 ];
-const FLOW_NAMES: FlowName[] = ['used', 'used', 'new', 'used', 'damaged', 'used', 'used'];
+const FLOW_NAMES: FlowName[] = ['used', 'used', 'new', 'used', 'damaged'];
 const QUEUE_VARIATIONS = [1, 0.8, 1.15, 0.9, 1.1, 0.95, 1.25, 0.85];
 
 /** A car that comes back as a trade-in. */
 export const RETURNING_CAR = { regNo: 'HGW417', name: 'Volvo V90', vin: 'YV1PWK9VDM1148203' };
-const RETURNING_CAR_INDEX = 9;
+const RETURNING_CAR_INDEX = 7;
 
 function getCyclicItem<Item>(items: ArrayLike<Item>, index: number): Item {
   return items[index % items.length] as Item;
@@ -40,14 +41,14 @@ function createRegNo(index: number): string {
   return `${letters.join('')}${100 + ((index * 137 + 61) % 900)}`;
 }
 
-/** One car for each past day. Queues get shorter over the period, and fewer cars are late. */
+/** Queues get shorter over the period, and fewer cars are late. */
 export function planFinishedCars(now: Date): CarPlan[] {
-  return Array.from({ length: HISTORY_DAYS }, (_, index) => {
-    const periodShare = index / HISTORY_DAYS;
+  return Array.from({ length: CAR_COUNT }, (_, index) => {
+    const periodShare = index / CAR_COUNT;
     const trend = OLDEST_QUEUE_FACTOR + (NEWEST_QUEUE_FACTOR - OLDEST_QUEUE_FACTOR) * periodShare;
     const flow = getCyclicItem(FLOW_NAMES, index);
-    const start = getDayTime(now, index - HISTORY_DAYS, 9 + (index % 6));
-    const isLate = index % (periodShare < 0.5 ? 5 : 14) === 0;
+    const start = getDayTime(now, Math.ceil((periodShare - 1) * HISTORY_DAYS), 9 + (index % 6));
+    const isLate = index % (periodShare < 0.5 ? 4 : 13) === 0;
 
     return {
       regNo: createRegNo(index),
@@ -58,7 +59,7 @@ export function planFinishedCars(now: Date): CarPlan[] {
       progress: 'checked_out',
       dueAt: endOfDay(addDays(start, isLate ? -1 : index % 3)),
       queueFactor: trend * getCyclicItem(QUEUE_VARIATIONS, index),
-      omitsChecklists: true,
+      isAbridged: true,
       ...(index === RETURNING_CAR_INDEX && RETURNING_CAR),
     };
   });

@@ -28,7 +28,7 @@ function getSteps(plan: CarPlan): StepPlan[] {
   return FLOWS[plan.flow].map((step) => ({
     ...step,
     description: (step.station === plan.station && plan.description) || step.description,
-    checklist: plan.omitsChecklists ? undefined : step.checklist,
+    checklist: plan.isAbridged ? undefined : step.checklist,
   }));
 }
 
@@ -59,7 +59,9 @@ function scheduleWork(preparation: Preparation, step: StepPlan, timing: StepTimi
   const { start, progress, checkOutLocation } = timing;
   const getWorkTime = (share: number): Date => addMinutes(start, Math.round(step.minutes * share));
 
-  timeline.addAction(start, () => car.changeStatus(station, 'start'));
+  timeline.addAction(start, () =>
+    plan.isAbridged ? car.startStepNow(station) : car.changeStatus(station, 'start'),
+  );
   scheduleDocumentation(preparation, step, start);
 
   if (station === plan.station && plan.pauseReason) {
@@ -80,10 +82,10 @@ function scheduleWork(preparation: Preparation, step: StepPlan, timing: StepTimi
 }
 
 function scheduleStep(preparation: Preparation, step: StepPlan, timing: StepTiming): void {
-  const { car, timeline, promoteOrders } = preparation;
+  const { plan, car, timeline, promoteOrders } = preparation;
   const { bookedAt, start, progress } = timing;
 
-  if (progress !== 'unbooked') {
+  if (progress !== 'unbooked' && !plan.isAbridged) {
     timeline.addAction(bookedAt, () => car.bookStep(step, start));
     timeline.addAction(getReadyTime(start), promoteOrders);
   }

@@ -47,6 +47,10 @@ export class SeededCar {
     return this.writeOrder(station, 'POST', '/book', booking);
   }
 
+  startStepNow(station: StationName): Promise<void> {
+    return this.writeOrder(station, 'POST', '/start-now', {});
+  }
+
   changeStatus(station: StationName, action: 'start' | 'pause' | 'finish'): Promise<void> {
     return this.writeOrder(station, 'PATCH', '', { action });
   }
