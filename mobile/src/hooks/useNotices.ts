@@ -11,7 +11,7 @@ import { queryKeys } from '@/services/queryKeys';
 
 import { useAppServices } from './useAppServices';
 
-type NoticeCache = InfiniteData<CachedNoticePage, string | undefined>;
+type NoticeCache = InfiniteData<CachedNoticePage, string | null>;
 
 export interface NoticeFeed {
   notices: Notice[];
@@ -37,19 +37,20 @@ export function useNotices(): UseInfiniteQueryResult<NoticeFeed> {
     }
   }
 
-  async function fetchPage(cursor: string | undefined): Promise<CachedNoticePage> {
+  async function fetchPage(cursor: string | null): Promise<CachedNoticePage> {
     const noticeIds = queryClient.getQueryData<NoticeCache>(queryKeys.notices)?.pages[0]
       ?.unsentReadIds;
 
     // Marks go first, so that a notice opened offline does not come back as unread.
-    if (noticeIds && cursor === undefined) await Promise.all(noticeIds.map(sendReadMark));
-    return api.notices.listNotices(cursor);
+    if (noticeIds && cursor === null) await Promise.all(noticeIds.map(sendReadMark));
+    return api.notices.listNotices(cursor ?? undefined);
   }
 
   return useInfiniteQuery({
     queryKey: queryKeys.notices,
     queryFn: ({ pageParam }) => fetchPage(pageParam),
-    initialPageParam: undefined as string | undefined,
+    // The cache is stored as JSON, which cannot hold undefined.
+    initialPageParam: null as string | null,
     getNextPageParam: (page) => page.nextCursor,
     select: selectFeed,
   });

@@ -7,30 +7,21 @@ import { NoticeList } from '@/components/notices/NoticeList';
 import { NoticesEmptyState } from '@/components/notices/NoticesEmptyState';
 import { Button } from '@/components/ui/Button';
 import { TabHeader } from '@/components/ui/Header';
+import { IconButton } from '@/components/ui/IconButton';
 import { QueryContent, StaleDataBanner } from '@/components/ui/QueryContent';
 import { FixedScreen, Screen } from '@/components/ui/Screen';
 import { SPACING } from '@/constants/theme';
 import { useFeedback } from '@/hooks/useFeedback';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useNoticeCommands, useNotices } from '@/hooks/useNotices';
 
 export function NotificationsScreen(): ReactNode {
   const { t } = useTranslation();
-  const { showError } = useFeedback();
-  const { markAllRead } = useNoticeCommands();
   const query = useNotices();
   const { notices = [], unreadCount = 0 } = query.data ?? {};
 
   const header = (
-    <TabHeader title={t('notices.title')}>
-      {unreadCount > 0 && (
-        <Button
-          variant="link"
-          label={t('notices.markAllRead')}
-          onPress={() => markAllRead().catch(showError)}
-          style={styles.markAll}
-        />
-      )}
-    </TabHeader>
+    <TabHeader title={t('notices.title')}>{unreadCount > 0 && <MarkAllReadButton />}</TabHeader>
   );
 
   if (notices.length === 0) {
@@ -55,7 +46,20 @@ export function NotificationsScreen(): ReactNode {
   );
 }
 
+function MarkAllReadButton(): ReactNode {
+  const { t } = useTranslation();
+  const { showError } = useFeedback();
+  const { markAllRead } = useNoticeCommands();
+  const isLargeText = useIsLargeText();
+  const props = { label: t('notices.markAllRead'), onPress: () => markAllRead().catch(showError) };
+
+  return isLargeText ? (
+    <IconButton icon="checkDouble" {...props} />
+  ) : (
+    <Button variant="link" {...props} />
+  );
+}
+
 const styles = StyleSheet.create({
-  markAll: { maxWidth: '40%' },
   banner: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xs },
 });

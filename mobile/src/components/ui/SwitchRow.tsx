@@ -1,10 +1,14 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, Switch, View } from 'react-native';
+import { View } from 'react-native';
 
-import { useTheme } from '@/hooks/useTheme';
+import { RADIUS } from '@/constants/theme';
+import { createStyles, useTheme } from '@/hooks/useTheme';
 
+import { Icon } from './Icon';
 import { ListRow, type RowContentProps } from './ListRow';
 import { Touchable } from './Touchable';
+
+const THUMB_SIZE = 26;
 
 interface SwitchRowProps extends Pick<RowContentProps, 'title' | 'subtitle' | 'icon'> {
   isOn: boolean;
@@ -14,16 +18,14 @@ interface SwitchRowProps extends Pick<RowContentProps, 'title' | 'subtitle' | 'i
 
 /** The whole row is the control, because a native switch is too small for a gloved hand. */
 export function SwitchRow({ isOn, isBusy, onChange, ...content }: SwitchRowProps): ReactNode {
+  const styles = useStyles();
   const { colors } = useTheme();
 
   const indicator = (
-    <View aria-hidden style={styles.indicator}>
-      <Switch
-        value={isOn}
-        trackColor={{ true: colors.primary, false: colors.outline }}
-        ios_backgroundColor={colors.outline}
-        thumbColor={colors.onPrimary}
-      />
+    <View style={[styles.track, isOn && styles.activeTrack]}>
+      <View style={styles.thumb}>
+        {isOn && <Icon name="check" size={16} color={colors.primary} />}
+      </View>
     </View>
   );
 
@@ -41,4 +43,20 @@ export function SwitchRow({ isOn, isBusy, onChange, ...content }: SwitchRowProps
   );
 }
 
-const styles = StyleSheet.create({ indicator: { pointerEvents: 'none' } });
+const useStyles = createStyles(({ colors }) => ({
+  track: {
+    width: 2 * THUMB_SIZE,
+    padding: 3,
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.outline,
+  },
+  activeTrack: { alignItems: 'flex-end', backgroundColor: colors.primary },
+  thumb: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: THUMB_SIZE,
+    height: THUMB_SIZE,
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.onPrimary,
+  },
+}));
