@@ -38,7 +38,10 @@ export type ScheduleStep =
 
 const orderIndex = fc.constantFrom(0 as const, 1 as const);
 
-function weighStep(weight: number, arbitrary: fc.Arbitrary<ScheduleStep>) {
+function weighStep(
+  weight: number,
+  arbitrary: fc.Arbitrary<ScheduleStep>,
+): fc.WeightedArbitrary<ScheduleStep> {
   return { weight, arbitrary };
 }
 
