@@ -26,7 +26,8 @@ export const BASE_CONFIG: PlaywrightTestConfig = {
   expect: { timeout: 20_000 },
   reporter: 'list',
   use: {
-    launchOptions: { executablePath: findChromium() },
+    // On a machine without a GPU, Chromium would emulate one, which is slower than drawing directly.
+    launchOptions: { executablePath: findChromium(), args: ['--disable-gpu'] },
     viewport: { width: 390, height: 844 },
     isMobile: true,
     hasTouch: true,

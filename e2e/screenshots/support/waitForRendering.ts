@@ -22,13 +22,19 @@ function waitForQuietDocument(page: Page): Promise<void> {
   return page.evaluate(
     ([quietPeriodMs, maxWaitMs]) =>
       new Promise<void>((resolve) => {
-        let quietTimer = setTimeout(resolve, quietPeriodMs);
-
-        new MutationObserver(() => {
+        let quietTimer = setTimeout(finish, quietPeriodMs);
+        const observer = new MutationObserver(() => {
           clearTimeout(quietTimer);
-          quietTimer = setTimeout(resolve, quietPeriodMs);
-        }).observe(document.body, { subtree: true, childList: true, attributes: true });
-        setTimeout(resolve, maxWaitMs);
+          quietTimer = setTimeout(finish, quietPeriodMs);
+        });
+
+        function finish(): void {
+          observer.disconnect();
+          resolve();
+        }
+
+        observer.observe(document.body, { subtree: true, childList: true, attributes: true });
+        setTimeout(finish, maxWaitMs);
       }),
     [QUIET_PERIOD_MS, MAX_WAIT_MS],
   );

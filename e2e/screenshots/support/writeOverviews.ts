@@ -3,9 +3,9 @@ import path from 'node:path';
 
 import { writeContactSheet } from './contactSheet';
 import { OUTPUT_DIRECTORY } from './outputPaths';
+import { OVERVIEW_VARIANTS } from './variants';
 
 const SCENES_PER_SHEET = 5;
-const OVERVIEW_VARIANTS = ['390-light', '320-dark'];
 
 async function writeAreaOverviews(area: string): Promise<void> {
   const areaDirectory = path.join(OUTPUT_DIRECTORY, area);
@@ -14,14 +14,14 @@ async function writeAreaOverviews(area: string): Promise<void> {
     .filter((name) => name.endsWith('.png'))
     .map((name) => path.basename(name, '.png'));
 
-  for (const variant of OVERVIEW_VARIANTS) {
+  for (const { name: variantName } of OVERVIEW_VARIANTS) {
     const pictures = sceneNames.map((label) => ({
       label,
-      file: path.join(areaDirectory, label, `${variant}.png`),
+      file: path.join(areaDirectory, label, `${variantName}.png`),
     }));
 
     for (let sheetNumber = 1; pictures.length > 0; sheetNumber++) {
-      const file = path.join(OUTPUT_DIRECTORY, `${area}-${variant}-${sheetNumber}.png`);
+      const file = path.join(OUTPUT_DIRECTORY, `${area}-${variantName}-${sheetNumber}.png`);
       await writeContactSheet(file, pictures.splice(0, SCENES_PER_SHEET));
     }
   }
