@@ -6,6 +6,8 @@ import { ConfigError } from './errors';
 
 const POOL_SIZE = 10;
 const CONNECTION_TIMEOUT_MS = 10_000;
+/** With JIT, PostgreSQL compiles a long list's query on every run, which takes longer than running it. */
+export const CONNECTION_OPTIONS = '-c jit=off';
 
 /** Runs queries, either on the pool or inside a transaction. */
 export type Database = NodePgDatabase;
@@ -24,6 +26,7 @@ export async function connectDatabase(
     connectionString: databaseUrl,
     max: POOL_SIZE,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    options: CONNECTION_OPTIONS,
   });
 
   // Without these listeners a dropped connection is an uncaught exception.

@@ -11,10 +11,16 @@ import type { ServerConfig } from './config';
 
 // The only WebSocket message that a client sends is its access token.
 const MAX_WEBSOCKET_MESSAGE_BYTES = 1_024;
+// Up to this size, compressing a response costs less than handing it to the thread pool.
+const MAX_SYNC_COMPRESSION_BYTES = 32_768;
 
 export async function registerPlugins(app: FastifyInstance, config: ServerConfig): Promise<void> {
   await app.register(helmet);
-  await app.register(compress, { globalDecompression: false, encodings: ['gzip'] });
+  await app.register(compress, {
+    globalDecompression: false,
+    encodings: ['gzip'],
+    syncThreshold: MAX_SYNC_COMPRESSION_BYTES,
+  });
   await app.register(jwt, {
     secret: config.jwtSecret,
     decoratorName: 'jwtPayload',

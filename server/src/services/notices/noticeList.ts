@@ -3,7 +3,7 @@ import { and, count, desc, eq, inArray, lt, not, sql } from 'drizzle-orm';
 
 import type { RequestContext } from '../../core/context';
 import { defineQuery } from '../../core/database';
-import { ApiError, getOnlyRow } from '../../core/errors';
+import { ApiError, createNotFoundError, getOnlyRow } from '../../core/errors';
 import { notices } from '../../models/notices';
 import { parseCounterCursor } from '../counterCursor';
 
@@ -53,17 +53,31 @@ export async function listNotices(
   };
 }
 
-/** IDs that are not the user's own notices are ignored. */
-export async function markNoticesRead(
+async function assertOwnNotices(
   { database, user }: RequestContext,
+  noticeIds: string[],
+): Promise<void> {
+  const ownNotices = await database
+    .select({ id: notices.id })
+    .from(notices)
+    .where(and(eq(notices.userId, user.id), inArray(notices.id, noticeIds)));
+
+  const unknownId = noticeIds.find((noticeId) => !ownNotices.some(({ id }) => id === noticeId));
+  if (unknownId) throw createNotFoundError('Notice', unknownId);
+}
+
+export async function markNoticesRead(
+  context: RequestContext,
   { noticeIds }: MarkNoticesReadInput,
 ): Promise<void> {
-  await database
+  if (noticeIds) await assertOwnNotices(context, noticeIds);
+
+  await context.database
     .update(notices)
     .set({ read: true })
     .where(
       and(
-        eq(notices.userId, user.id),
+        eq(notices.userId, context.user.id),
         not(notices.read),
         noticeIds && inArray(notices.id, noticeIds),
       ),

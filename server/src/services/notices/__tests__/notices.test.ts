@@ -148,9 +148,11 @@ describe('marking as read', () => {
     expect((await getPage()).unreadCount).toBe(expectedCount);
   });
 
-  test("ignores a colleague's notice", async () => {
-    await fixture.detailer.api.send('POST', '/notices/read', { noticeIds: [newestNoticeId] });
+  test("a colleague's notice is a 404, and stays unread", async () => {
+    const body = { noticeIds: [newestNoticeId] };
 
-    expect((await getPage()).unreadCount).toBe(2);
+    const { status } = await fixture.detailer.api.request('POST', '/notices/read', body);
+
+    expect([status, (await getPage()).unreadCount]).toEqual([404, 2]);
   });
 });
