@@ -25,11 +25,11 @@ function getAppUrl(server: PreviewServer, { path = '/', query }: OpenAppOptions)
   return url.href;
 }
 
-/** Runs `useOpenApp`, closes every page that it opened, and rejects if one had an uncaught error. */
+/** Runs `provideOpenApp`, closes every page that it opened, and rejects if one had an uncaught error. */
 export async function runWithApp(
   browser: Browser,
   server: PreviewServer,
-  useOpenApp: (openApp: OpenApp) => Promise<void>,
+  provideOpenApp: (openApp: OpenApp) => Promise<void>,
 ): Promise<void> {
   const contexts: BrowserContext[] = [];
   const pageErrors: Error[] = [];
@@ -46,7 +46,7 @@ export async function runWithApp(
     return context.newPage();
   }
 
-  await useOpenApp(async (user, options = {}) => {
+  await provideOpenApp(async (user, options = {}) => {
     const page = await createPage(user);
 
     await options.beforeLoad?.(page);

@@ -8,11 +8,10 @@ const TIME_ZONE = 'Europe/Stockholm';
 process.env.TZ = TIME_ZONE;
 
 function findChromium(): string {
-  const { CHROMIUM_PATH, PATH = '' } = process.env;
-  const candidates = PATH.split(path.delimiter).map((directory) =>
-    path.join(directory, 'chromium'),
-  );
-  const executablePath = CHROMIUM_PATH || candidates.find((candidate) => existsSync(candidate));
+  const directories = process.env.PATH?.split(path.delimiter) ?? [];
+  const candidates = directories.map((directory) => path.join(directory, 'chromium'));
+  const executablePath =
+    process.env.CHROMIUM_PATH || candidates.find((candidate) => existsSync(candidate));
 
   if (!executablePath) throw new Error('chromium is not on PATH, and CHROMIUM_PATH is not set');
   return executablePath;

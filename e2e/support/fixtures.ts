@@ -31,6 +31,7 @@ interface TestFixtures {
 }
 
 export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from it.
   workerClock: [({}, provide) => provide(new TestClock()), { scope: 'worker' }],
 
   server: [

@@ -11,18 +11,18 @@ export interface PreviewServer extends DevelopmentServer {
   url: string;
 }
 
-/** Runs `useServer` with a listening server that the preview may call, then deletes `storage`. */
+/** Runs `provideServer` with a listening server that the preview may call, then deletes `storage`. */
 export async function runWithServer(
   storage: TemporaryStorage,
   clock: Clock,
-  useServer: (server: PreviewServer) => Promise<void>,
+  provideServer: (server: PreviewServer) => Promise<void>,
 ): Promise<void> {
   let server: DevelopmentServer | undefined;
 
   try {
     const config = { corsOrigins: [getPreviewOrigin()] };
     server = await createDevelopmentServer({ ...storage, clock, config });
-    await useServer({ ...server, url: await server.start() });
+    await provideServer({ ...server, url: await server.start() });
   } finally {
     await server?.app.close();
     await storage.delete();

@@ -63,6 +63,7 @@ function createSceneContext(server: PreviewServer, openApp: OpenApp): SceneConte
 }
 
 const test = baseTest.extend<{ server: PreviewServer; openApp: OpenApp }>({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from it.
   server: async ({}, provide) =>
     runWithServer(await copyStorage(getSeedStorage()), startSceneClock(), provide),
   openApp: ({ browser, server }, provide) => runWithApp(browser, server, provide),
