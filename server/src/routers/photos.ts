@@ -9,11 +9,9 @@ import {
 } from '@prepline/contract';
 import type { FastifyRequest } from 'fastify';
 import { randomUUID } from 'node:crypto';
-import { createWriteStream } from 'node:fs';
-import { rm } from 'node:fs/promises';
+import { rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { pipeline } from 'node:stream/promises';
 
 import { ApiError } from '../core/errors';
 import type { Router } from '../core/router';
@@ -47,7 +45,7 @@ async function readParts(request: FastifyRequest, filePath: string): Promise<Mul
 
   for await (const part of request.parts()) {
     if (part.type === 'file') {
-      await pipeline(part.file, createWriteStream(filePath, { flags: 'wx', mode: 0o600 }));
+      await writeFile(filePath, part.file, { flag: 'wx', mode: 0o600 });
       body.hasFile = part.fieldname === 'file';
     } else {
       if (part.fieldname in body.fields) throw new Error(`${part.fieldname} must occur once`);
