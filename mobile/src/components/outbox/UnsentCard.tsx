@@ -14,7 +14,6 @@ import { TOUCH_TARGET } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useUploadProgress } from '@/hooks/useOutbox';
 import { useOutboxActions } from '@/hooks/useOutboxActions';
-import { joinParts } from '@/lib/formatters';
 import type { UnsentItem } from '@/lib/outboxItems';
 import { describeChange } from '@/lib/outboxTexts';
 
@@ -45,8 +44,13 @@ export function UnsentCard({ item }: { item: UnsentItem }): ReactNode {
 
   return (
     <Card>
-      <Row justify="space-between" wrap>
+      <Row wrap>
         <Plate regNo={item.regNo} />
+        <Column grow>
+          <Text variant="label" color="textSecondary" numberOfLines={1}>
+            {item.description}
+          </Text>
+        </Column>
         <DeliveryBadge state={item.state} />
       </Row>
 
@@ -54,8 +58,8 @@ export function UnsentCard({ item }: { item: UnsentItem }): ReactNode {
         <ChangePicture item={item} />
         <Column grow>
           <Text variant="bodyStrong">{change}</Text>
-          <Text variant="caption" color="textSecondary" numberOfLines={2}>
-            {joinParts(formatDayTime(item.occurredAt), item.description)}
+          <Text variant="caption" color="textSecondary">
+            {formatDayTime(item.occurredAt)}
           </Text>
         </Column>
         {item.state === 'pending' && (
