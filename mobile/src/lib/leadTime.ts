@@ -30,6 +30,12 @@ export function formatLeadTime(
   return `${count} ${style === 'long' ? t(`insights.unit.${unit}`, { count }) : t(`insights.shortUnit.${unit}`)}`;
 }
 
+/** Never in days, so that the stations' times compare at a glance. */
+export function formatStationTime(t: TFunction, minutes: number): string {
+  const unit = minutes < 60 ? 'minutes' : 'hours';
+  return `${convertLeadTime(minutes / 60, unit)} ${t(`insights.shortUnit.${unit}`)}`;
+}
+
 export function describeTrend(
   t: TFunction,
   hours: number,

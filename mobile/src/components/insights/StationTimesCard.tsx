@@ -9,7 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { RADIUS, SPACING } from '@/constants/theme';
 import { createStyles } from '@/hooks/useTheme';
 import { joinParts } from '@/lib/formatters';
-import { formatLeadTime } from '@/lib/leadTime';
+import { formatStationTime } from '@/lib/leadTime';
 
 const BAR_HEIGHT = 10;
 
@@ -70,8 +70,8 @@ function StationBar({ label, station, maxMinutes }: StationBarProps): ReactNode 
   const { t } = useTranslation();
   const styles = useStyles();
   const times = t('insights.stations.times', {
-    queue: formatLeadTime(t, station.queueMinutes / 60, 'short'),
-    work: formatLeadTime(t, station.workedMinutes / 60, 'short'),
+    queue: formatStationTime(t, station.queueMinutes),
+    work: formatStationTime(t, station.workedMinutes),
   });
 
   return (

@@ -14,7 +14,8 @@ const CHART_HEIGHT = 116;
 const LABEL_HEIGHT = 20;
 const MIN_BAR_HEIGHT = 4;
 const BAR_RADIUS = 5;
-const BAR_GAP_PERCENT = 1.8;
+const BAR_SHARE_OF_SLOT = 0.76;
+const MAX_BAR_PERCENT = 22;
 /** With more weeks than this, only the highest bar has room for its value. */
 const MAX_LABELLED_WEEK_COUNT = 6;
 
@@ -30,8 +31,13 @@ export function TrendChart({ weeks, unit }: TrendChartProps): ReactNode {
 
   const weekHours = weeks.map((week) => week.leadTimeHours ?? 0);
   const maxHours = Math.max(...weekHours);
-  const slotPercent = (100 + BAR_GAP_PERCENT) / weeks.length;
-  const barPercent = slotPercent - BAR_GAP_PERCENT;
+  const slotPercent = 100 / weeks.length;
+  const barPercent = Math.min(MAX_BAR_PERCENT, slotPercent * BAR_SHARE_OF_SLOT);
+  const [firstWeek] = weeks.slice(0, -1);
+  const axisLabels = [
+    firstWeek && formatDate(firstWeek.startsAt),
+    t('insights.chart.thisWeek'),
+  ].filter(Boolean);
   const weekSummaries = weeks.map(({ startsAt, leadTimeHours }) =>
     t('insights.chart.week', {
       date: formatDate(startsAt),
@@ -48,6 +54,7 @@ export function TrendChart({ weeks, unit }: TrendChartProps): ReactNode {
       MIN_BAR_HEIGHT,
       hours ? (hours / maxHours) * (CHART_HEIGHT - LABEL_HEIGHT) : 0,
     );
+    const centerPercent = (index + 0.5) * slotPercent;
     const fill = index === weeks.length - 1 ? colors.primary : colors.primaryMuted;
     const isLabelled =
       weeks.length <= MAX_LABELLED_WEEK_COUNT || index === weekHours.indexOf(maxHours);
@@ -55,7 +62,7 @@ export function TrendChart({ weeks, unit }: TrendChartProps): ReactNode {
     return (
       <G key={startsAt}>
         <Rect
-          x={`${index * slotPercent}%`}
+          x={`${centerPercent - barPercent / 2}%`}
           y={CHART_HEIGHT - height}
           width={`${barPercent}%`}
           height={height}
@@ -64,7 +71,7 @@ export function TrendChart({ weeks, unit }: TrendChartProps): ReactNode {
         />
         {isLabelled && hours !== null && (
           <SvgText
-            x={`${index * slotPercent + barPercent / 2}%`}
+            x={`${centerPercent}%`}
             y={CHART_HEIGHT - height - BAR_RADIUS}
             textAnchor="middle"
             fontFamily={TYPOGRAPHY.badge.fontFamily}
@@ -88,13 +95,18 @@ export function TrendChart({ weeks, unit }: TrendChartProps): ReactNode {
       <Svg width="100%" height={CHART_HEIGHT}>
         {weeks.map(renderBar)}
       </Svg>
-      <Row justify="space-between">
-        <Text variant="caption" color="textSecondary">
-          {weeks[0] && formatDate(weeks[0].startsAt)}
-        </Text>
-        <Text variant="caption" color="textSecondary">
-          {t('insights.chart.thisWeek')}
-        </Text>
+      <Row justify="space-between" gap="none">
+        {axisLabels.map((label) => (
+          <Text
+            key={label}
+            variant="caption"
+            color="textSecondary"
+            align="center"
+            style={{ minWidth: `${slotPercent}%` }}
+          >
+            {label}
+          </Text>
+        ))}
       </Row>
     </Column>
   );

@@ -81,6 +81,9 @@ export function MoveVehicleSheet({
           onChange={changeFacility}
         />
       )}
+      {fieldState.error && location === '' && (
+        <FieldError message={t('vehicles.move.locationRequired')} />
+      )}
       <LocationPicker
         key={facilityField.value}
         locations={locations}
@@ -88,9 +91,6 @@ export function MoveVehicleSheet({
         value={locationField.value}
         onChange={locationField.onChange}
       />
-      {fieldState.error && location === '' && (
-        <FieldError message={t('vehicles.move.locationRequired')} />
-      )}
     </FormSheet>
   );
 }

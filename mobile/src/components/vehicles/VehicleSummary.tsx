@@ -22,7 +22,9 @@ export function VehicleSummary({ vehicle, note }: VehicleSummaryProps): ReactNod
 
   return (
     <Row gap="md" style={styles.row}>
-      <Plate regNo={vehicle.regNo} />
+      <Row style={styles.plate}>
+        <Plate regNo={vehicle.regNo} />
+      </Row>
       <Column grow>
         {name !== '' && (
           <Text variant="bodyMedium" numberOfLines={1}>
@@ -40,5 +42,8 @@ export function VehicleSummary({ vehicle, note }: VehicleSummaryProps): ReactNod
 }
 
 const styles = StyleSheet.create({
+  // Aligns the names of a list whatever the plates' widths.
+  plate: { minWidth: 92 },
+
   row: { minHeight: MAIN_ACTION_HEIGHT, paddingVertical: SPACING.sm },
 });
