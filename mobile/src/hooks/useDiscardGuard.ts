@@ -27,7 +27,10 @@ export function useDiscardGuard(hasUnsavedInput: boolean): { allowLeaving(): voi
   const isLeavingAllowed = useRef(false);
 
   usePreventRemove(hasUnsavedInput, async ({ data }) => {
-    if (isLeavingAllowed.current || (await confirmDiscard())) navigation.dispatch(data.action);
+    if (!isLeavingAllowed.current && !(await confirmDiscard())) return;
+
+    // `dispatch` defaults `source` to this route, which a parent stack does not hold.
+    navigation.dispatch({ source: undefined, ...data.action });
   });
 
   return {

@@ -20,17 +20,18 @@ interface StatTileProps {
 
 export function StatTile({ icon, value, label }: StatTileProps): ReactNode {
   const { colors } = useTheme();
+  const isLongValue = value.length > LONG_VALUE_LENGTH;
 
   return (
     <Card style={styles.tile}>
       <View accessible aria-label={`${label}: ${value}`} style={styles.content}>
         <Icon name={icon} size={18} color={colors.link} />
         <Text
-          variant={value.length > LONG_VALUE_LENGTH ? 'labelStrong' : 'section'}
+          variant={isLongValue ? 'labelStrong' : 'section'}
           align="center"
           numberOfLines={3}
           maxFontSizeMultiplier={1.4}
-          style={styles.value}
+          style={[styles.value, isLongValue && styles.longValue]}
         >
           {value}
         </Text>
@@ -48,6 +49,8 @@ export function StatTileRow({ children }: { children: ReactNode }): ReactNode {
 
 const styles = StyleSheet.create({
   tile: { flex: 1, paddingHorizontal: SPACING.xs, paddingVertical: 10 },
-  content: { flexGrow: 1, alignItems: 'center', justifyContent: 'space-between', gap: 2 },
+  content: { alignItems: 'center', gap: 2 },
   value: { maxWidth: '100%' },
+  // Keeps the label level with its neighbours' when the value is set smaller.
+  longValue: { paddingVertical: 2 },
 });
