@@ -38,7 +38,6 @@ function runExpo(projectDirectory: string, args: string[]): void {
       cwd: projectDirectory,
       stdio: ['ignore', 'inherit', 'inherit'],
       env: {
-        EXPO_PUBLIC_API_URL: 'https://prepline.example',
         ...process.env,
         CI: '1',
         EXPO_OFFLINE: '1',

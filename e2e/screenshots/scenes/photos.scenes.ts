@@ -46,12 +46,13 @@ defineScene('camera did not start', async (context) => {
 defineScene('gallery with a failed and a pending upload', async (context) => {
   const page = await openWorkshopOrder(context);
 
+  await showGallery(page);
   await failRequests(page, 'POST /photos', 'too_large');
   await takePhoto(page);
   await expect(page.getByRole('button', { name: '1 unsent' })).toBeVisible();
   await page.context().setOffline(true);
   await takePhoto(page);
-  await showGallery(page);
+  await scrollToActivity(page);
   return page;
 });
 

@@ -38,7 +38,8 @@ export async function postNote(page: Page): Promise<void> {
 
 /** Scrolls Order detail to its notes and photos. */
 export async function scrollToActivity(page: Page): Promise<void> {
-  await page
-    .getByText(/^Notes( \d+)?$/)
-    .evaluate((element) => element.scrollIntoView({ block: 'start' }));
+  await page.getByText(/^Notes( \d+)?$/).evaluate((element) => {
+    element.style.scrollMarginTop = '24px';
+    element.scrollIntoView({ block: 'start' });
+  });
 }

@@ -23,8 +23,6 @@ export interface VehicleCapture {
   savedCount: number;
   selectTag(tag: PhotoTag | null): void;
   takeShot(): void;
-  /** Resolves when every shot so far is in the outbox or has failed. */
-  waitUntilSaved(): Promise<void>;
 }
 
 export function useVehicleCapture(
@@ -87,6 +85,5 @@ export function useVehicleCapture(
     savedCount,
     selectTag: setTagChoice,
     takeShot,
-    waitUntilSaved: () => enqueueSave(() => Promise.resolve()),
   };
 }

@@ -16,13 +16,14 @@ interface ShutterRowProps {
   lastPhoto: DisplayedPhoto | undefined;
   isCameraReady: boolean;
   isSaving: boolean;
+  isLeaving: boolean;
   onOpenPhoto: (photoId: string) => void;
   onShutter: () => void;
-  onDone: () => Promise<void>;
+  onDone: () => void;
 }
 
 export function ShutterRow(props: ShutterRowProps): ReactNode {
-  const { lastPhoto, isCameraReady, isSaving, onOpenPhoto, onShutter, onDone } = props;
+  const { lastPhoto, isCameraReady, isSaving, isLeaving, onOpenPhoto, onShutter, onDone } = props;
   const { t } = useTranslation();
 
   return (
@@ -59,7 +60,13 @@ export function ShutterRow(props: ShutterRowProps): ReactNode {
       </Touchable>
 
       <Column grow align="flex-end">
-        <Button variant="secondary" label={t('common.done')} onPress={onDone} style={styles.done} />
+        <Button
+          variant="secondary"
+          label={t('common.done')}
+          isBusy={isLeaving}
+          onPress={onDone}
+          style={styles.done}
+        />
       </Column>
     </Row>
   );

@@ -1,5 +1,4 @@
-import { useIsFocused, useNavigation } from 'expo-router';
-import { usePreventRemove } from 'expo-router/react-navigation';
+import { useIsFocused } from 'expo-router';
 import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -12,6 +11,7 @@ import { Plate } from '@/components/vehicles/Plate';
 import { SPACING } from '@/constants/theme';
 import type { CameraHandle } from '@/device/camera';
 import { useCameraPermission } from '@/hooks/useCameraPermission';
+import { useDeferredLeave } from '@/hooks/useDeferredLeave';
 import { useVehicleCapture } from '@/hooks/useVehicleCapture';
 import type { DisplayedDetail } from '@/lib/displayedTypes';
 import { navigateBack } from '@/services/navigation';
@@ -24,7 +24,6 @@ import { Viewfinder } from './Viewfinder';
 
 export function VehicleCamera({ detail }: { detail: DisplayedDetail }): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const isFocused = useIsFocused();
   const cameraPermission = useCameraPermission();
   const cameraRef = useRef<CameraHandle>(null);
@@ -34,15 +33,7 @@ export function VehicleCamera({ detail }: { detail: DisplayedDetail }): ReactNod
   const { isGranted, isDenied } = cameraPermission;
 
   // Unmounting the preview would lose the shots that it has yet to capture.
-  usePreventRemove(capture.isSaving, async ({ data }) => {
-    await capture.waitUntilSaved();
-    navigation.dispatch(data.action);
-  });
-
-  async function closeCamera(): Promise<void> {
-    await capture.waitUntilSaved();
-    navigateBack();
-  }
+  const isLeaving = useDeferredLeave(capture.isSaving);
 
   const header = (
     <>
@@ -66,13 +57,14 @@ export function VehicleCamera({ detail }: { detail: DisplayedDetail }): ReactNod
         isSaving={capture.isSaving}
         onOpenPhoto={(photoId) => openPhotoViewer(photoId, { orderId: detail.order.id })}
         onShutter={capture.takeShot}
-        onDone={closeCamera}
+        isLeaving={isLeaving}
+        onDone={navigateBack}
       />
     </>
   );
 
   return (
-    <DarkScreen header={header} footer={isGranted && controls} onClose={closeCamera}>
+    <DarkScreen header={header} footer={isGranted && controls} onClose={navigateBack}>
       {isGranted && isFocused && (
         <Viewfinder ref={cameraRef} isFlashOn={isFlashOn} onReadyChange={setIsCameraReady}>
           <Row justify="center" aria-live="polite" style={styles.savedCount}>

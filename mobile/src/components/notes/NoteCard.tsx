@@ -30,8 +30,10 @@ export function NoteCard({ note, photos, onDelete }: NoteCardProps): ReactNode {
     <Card>
       <Row>
         <Avatar name={note.authorName} size={32} />
-        <Row grow wrap align="baseline" style={styles.byline}>
-          <Text variant="labelStrong">{note.authorName}</Text>
+        <Row grow wrap gap="none" align="baseline" style={styles.byline}>
+          <Text variant="labelStrong" numberOfLines={1}>
+            {note.authorName}
+          </Text>
           <Text variant="caption" color="textSecondary">
             {time}
           </Text>
@@ -56,7 +58,7 @@ export function NoteCard({ note, photos, onDelete }: NoteCardProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  byline: { rowGap: 0 },
+  byline: { columnGap: SPACING.sm },
   // The touch target extends into the card's padding, so the row keeps its height.
   deleteButton: { margin: -SPACING.sm },
 });

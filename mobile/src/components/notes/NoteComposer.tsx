@@ -13,6 +13,7 @@ import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { Plate } from '@/components/vehicles/Plate';
+import { useDeferredLeave } from '@/hooks/useDeferredLeave';
 import { useNoteForm } from '@/hooks/useNoteForm';
 import { useNotePhotoPicker } from '@/hooks/useNotePhotoPicker';
 import { useIsOffline } from '@/hooks/useSyncStatus';
@@ -32,6 +33,8 @@ export function NoteComposer({ order, initialDraft }: NoteComposerProps): ReactN
   const picker = useNotePhotoPicker(order.id, form.addPhoto);
   const isOffline = useIsOffline();
   const isImporting = picker.importingCount > 0;
+
+  useDeferredLeave(isImporting);
 
   return (
     <Screen
