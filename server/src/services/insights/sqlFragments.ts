@@ -12,8 +12,13 @@ export const leadTimeHours = sql<number>`
 /** Null without a due date. */
 export const isOnTime = sql<boolean | null>`${preparations.finishedAt} <= ${preparations.dueAt}`;
 
+/** Matches the orders at the period's facility, if it has one. */
 export function isAtFacility({ facilityId }: InsightPeriod): SQL | undefined {
-  return facilityId === undefined ? undefined : eq(stations.facilityId, facilityId);
+  if (facilityId === undefined) return undefined;
+
+  const stationIds = sql`select ${stations.id} from ${stations} where ${stations.facilityId} = ${facilityId}`;
+  // An array is computed once for the whole query, where a join is repeated for each preparation.
+  return sql`${orders.stationId} = any(array(${stationIds}))`;
 }
 
 /**
@@ -32,10 +37,7 @@ export function isFinishedInPeriod(period: InsightPeriod): SQL | undefined {
     gt(preparations.finishedAt, period.start),
     lte(preparations.finishedAt, period.end),
     // Unlike `exists`, a count is never planned as a hash join over every order in the table.
-    sql`(
-      select count(*) from ${orders} join ${stations} on ${stations.id} = ${orders.stationId}
-      where ${isWorkDone}
-    ) > 0`,
+    sql`(select count(*) from ${orders} where ${isWorkDone}) > 0`,
   );
 }
 
