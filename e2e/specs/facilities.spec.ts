@@ -10,7 +10,7 @@ test("a station's name, kind and idle threshold can be changed", async ({ dealer
 
   await tapButton(page, /^Workshop/);
   await fillField(page, 'Station name', ' Tyre  hotel ');
-  await page.getByRole('radio', { name: 'Other' }).click();
+  await page.getByRole('tab', { name: 'Other' }).click();
   await fillField(page, 'Flag a car after (hours)', '12');
   await tapButton(page, 'Save');
 

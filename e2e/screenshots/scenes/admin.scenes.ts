@@ -69,9 +69,9 @@ defineScene(
     const { coordinator, station } = await createLongTextDealer();
     const page = await openApp(coordinator, { path: `/facilities/${station.facilityId}` });
 
-    await expect(page.getByText(LONG_TEXT.location)).toBeVisible();
+    await expect(page.getByRole('button', { name: 'Add station' })).toBeVisible();
     await page.context().setOffline(true);
-    await expect(page.getByText(/No connection/)).toBeVisible();
+    await expect(page.getByText(/Showing what was saved/)).toBeVisible();
     return page;
   },
 );

@@ -61,8 +61,6 @@ export function useMemberForm(member?: Member): MemberForm {
   }
 
   function getFieldFailure(error: unknown): FieldFailure<InviteMemberInput> | null {
-    if (hasErrorCode(error, 'in_use'))
-      return { name: 'role', message: getRefusalMessage(t, error) };
     if (!hasErrorCode(error, 'duplicate')) return null;
 
     const takenMessage = t(member ? 'admin.member.emailTakenOrRemoved' : 'admin.member.emailTaken');

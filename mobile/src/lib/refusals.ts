@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 
 import { getErrorMessage } from './errorMessages';
-import { RequestError } from './requestError';
+import { hasErrorCode, RequestError } from './requestError';
 
 /** Says what blocks an admin change. Any other failure gets its general message. */
 export function getRefusalMessage(t: TFunction, error: unknown): string {
@@ -24,4 +24,14 @@ export function getRefusalMessage(t: TFunction, error: unknown): string {
     default:
       return getErrorMessage(t, error);
   }
+}
+
+/** Assigns a `duplicate` refusal to a form's `name` field. Returns null for any other failure. */
+export function getDuplicateNameFailure(
+  t: TFunction,
+  error: unknown,
+): { name: 'name'; message: string } | null {
+  return hasErrorCode(error, 'duplicate')
+    ? { name: 'name', message: t('common.duplicateName') }
+    : null;
 }

@@ -14,6 +14,8 @@ import { useAppServices } from '@/hooks/useAppServices';
 import { useMemberForm } from '@/hooks/useMemberForm';
 import { useMembers } from '@/hooks/useMembers';
 import { useUser } from '@/hooks/useSession';
+import { getRefusalMessage } from '@/lib/refusals';
+import { hasErrorCode } from '@/lib/requestError';
 
 export function MemberScreen(): ReactNode {
   const { t } = useTranslation();
@@ -30,11 +32,14 @@ function MemberPage({ member }: { member: Member }): ReactNode {
   const { api } = useAppServices();
   const { form, closeScreen, ...submission } = useMemberForm(member);
   const isSelf = useUser().id === member.id;
+  const refusal = hasErrorCode(submission.error, 'in_use')
+    ? getRefusalMessage(t, submission.error)
+    : undefined;
 
   return (
     <Screen
       header={<ScreenHeader isForm title={t('admin.member.title')} />}
-      footer={<FormFooter label={t('common.save')} submission={submission} />}
+      footer={<FormFooter label={t('common.save')} submission={submission} refusal={refusal} />}
     >
       <MemberCard member={member} />
       <MemberFields form={form} isEmailEditable={!member.hasSignedIn} />

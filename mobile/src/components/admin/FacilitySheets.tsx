@@ -4,29 +4,26 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { NameSheet } from '@/components/ui/NameSheet';
-import { useAdminRefetch } from '@/hooks/useAdminRefetch';
+import { useAdminSave } from '@/hooks/useAdminSave';
 import { useAppServices } from '@/hooks/useAppServices';
-import { useFeedback } from '@/hooks/useFeedback';
 
 /** Opens the facility once it is saved, because its stations and locations come next. */
 export function NewFacilitySheet({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useTranslation();
   const { api } = useAppServices();
-  const { showSuccess } = useFeedback();
-  const refetchAdminData = useAdminRefetch();
+  const completeSave = useAdminSave();
 
   async function addFacility(name: string): Promise<void> {
-    const facility = await api.facilities.createFacility({ name });
-    await refetchAdminData();
+    const request = api.facilities.createFacility({ name });
+    const facility = await completeSave(request, t('admin.facility.added', { name }));
 
-    showSuccess(t('admin.facility.added', { name }));
     router.navigate(`/facilities/${facility.id}`);
   }
 
   return (
     <NameSheet
       title={t('admin.facility.new')}
-      subtitle={t('admin.facility.hint')}
+      hint={t('admin.facility.hint')}
       label={t('admin.facility.name')}
       inputProps={{ placeholder: t('admin.facility.placeholder') }}
       onSave={addFacility}
@@ -44,21 +41,14 @@ export function RenameFacilitySheet({
 }): ReactNode {
   const { t } = useTranslation();
   const { api } = useAppServices();
-  const { showSuccess } = useFeedback();
-  const refetchAdminData = useAdminRefetch();
-
-  async function renameFacility(name: string): Promise<void> {
-    await api.facilities.updateFacility(facility.id, { name });
-    await refetchAdminData();
-    showSuccess(t('admin.saved'));
-  }
+  const completeSave = useAdminSave();
 
   return (
     <NameSheet
       title={t('admin.facility.rename')}
       label={t('admin.facility.name')}
       currentName={facility.name}
-      onSave={renameFacility}
+      onSave={(name) => completeSave(api.facilities.updateFacility(facility.id, { name }))}
       onClose={onClose}
     />
   );

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { NameSheet } from '@/components/ui/NameSheet';
 import { useAdminRefetch } from '@/hooks/useAdminRefetch';
+import { useAdminSave } from '@/hooks/useAdminSave';
 import { useAppServices } from '@/hooks/useAppServices';
-import { useFeedback } from '@/hooks/useFeedback';
 
 import { AddedNames } from './AddedNames';
 import { DeleteButton } from './DeleteButton';
@@ -33,7 +33,6 @@ export function NewLocationSheet({
   return (
     <NameSheet
       title={t('admin.location.new')}
-      subtitle={facility.name}
       label={t('admin.location.name')}
       inputProps={{
         placeholder: addedNames.length === 0 ? t('admin.location.placeholder') : undefined,
@@ -57,21 +56,14 @@ export function EditLocationSheet({
 }): ReactNode {
   const { t } = useTranslation();
   const { api } = useAppServices();
-  const { showSuccess } = useFeedback();
-  const refetchAdminData = useAdminRefetch();
-
-  async function renameLocation(label: string): Promise<void> {
-    await api.locations.updateLocation(location.id, { label });
-    await refetchAdminData();
-    showSuccess(t('admin.saved'));
-  }
+  const completeSave = useAdminSave();
 
   return (
     <NameSheet
       title={t('admin.location.edit')}
       label={t('admin.location.name')}
       currentName={location.label}
-      onSave={renameLocation}
+      onSave={(label) => completeSave(api.locations.updateLocation(location.id, { label }))}
       onClose={onClose}
     >
       <DeleteButton

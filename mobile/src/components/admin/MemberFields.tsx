@@ -52,11 +52,7 @@ export function MemberFields({ form, isEmailEditable }: MemberFieldsProps): Reac
           returnKeyType="done"
         />
       )}
-      <Field
-        label={t('admin.member.role')}
-        hint={t(`admin.member.roleHint.${role.field.value}`)}
-        error={role.fieldState.error?.message}
-      >
+      <Field label={t('admin.member.role')} hint={t(`admin.member.roleHint.${role.field.value}`)}>
         <SegmentedControl
           options={ROLES.map((value) => ({ value, label: t(`common.role.${value}`) }))}
           value={role.field.value}

@@ -11,18 +11,16 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 
-import { Chip } from '@/components/ui/Chip';
 import { Field } from '@/components/ui/Field';
 import { FormSheet } from '@/components/ui/FormSheet';
 import { FormTextField } from '@/components/ui/FormTextField';
-import { Row } from '@/components/ui/Stack';
-import { STATION_ICONS } from '@/constants/appearance';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useAdminRefetch } from '@/hooks/useAdminRefetch';
+import { useAdminSave } from '@/hooks/useAdminSave';
 import { useAppForm } from '@/hooks/useAppForm';
 import { useAppServices } from '@/hooks/useAppServices';
-import { useFeedback } from '@/hooks/useFeedback';
 import { useFormSubmission } from '@/hooks/useFormSubmission';
-import { hasErrorCode } from '@/lib/requestError';
+import { getDuplicateNameFailure } from '@/lib/refusals';
 
 import { AddedNames } from './AddedNames';
 import { DeleteButton } from './DeleteButton';
@@ -44,7 +42,7 @@ interface StationSheetProps {
 export function StationSheet({ facility, station, onClose }: StationSheetProps): ReactNode {
   const { t } = useTranslation();
   const { api, adapters } = useAppServices();
-  const { showSuccess } = useFeedback();
+  const completeSave = useAdminSave();
   const refetchAdminData = useAdminRefetch();
   const [addedNames, setAddedNames] = useState<string[]>([]);
   const form = useAppForm(stationFormSchema, {
@@ -64,26 +62,19 @@ export function StationSheet({ facility, station, onClose }: StationSheetProps):
   }
 
   async function updateStation(stationId: string, values: StationValues): Promise<void> {
-    await api.stations.updateStation(stationId, values);
-    await refetchAdminData();
-
-    showSuccess(t('admin.saved'));
+    await completeSave(api.stations.updateStation(stationId, values));
     onClose();
   }
 
   const submission = useFormSubmission(
     form,
     (values) => (station ? updateStation(station.id, values) : addStation(values)),
-    (error) =>
-      hasErrorCode(error, 'duplicate')
-        ? { name: 'name', message: t('common.duplicateName') }
-        : null,
+    (error) => getDuplicateNameFailure(t, error),
   );
 
   return (
     <FormSheet
       title={t(station ? 'admin.station.edit' : 'admin.station.new')}
-      subtitle={facility.name}
       submission={submission}
       submitLabel={t(station ? 'common.save' : 'common.add')}
       isDirty={form.formState.isDirty}
@@ -102,18 +93,14 @@ export function StationSheet({ facility, station, onClose }: StationSheetProps):
         returnKeyType="done"
       />
       <Field label={t('admin.station.kindLabel')}>
-        <Row wrap role="radiogroup" aria-label={t('admin.station.kindLabel')}>
-          {STATION_KINDS.map((kind) => (
-            <Chip
-              key={kind}
-              kind="radio"
-              icon={STATION_ICONS[kind]}
-              label={t(`admin.station.kind.${kind}`)}
-              isSelected={kind === kindField.value}
-              onPress={() => kindField.onChange(kind)}
-            />
-          ))}
-        </Row>
+        <SegmentedControl
+          options={STATION_KINDS.map((value) => ({
+            value,
+            label: t(`admin.station.kind.${value}`),
+          }))}
+          value={kindField.value}
+          onChange={kindField.onChange}
+        />
       </Field>
       <FormTextField
         control={form.control}

@@ -38,7 +38,7 @@ export function AccountSection({ user }: { user: User }): ReactNode {
       {isEditingName && (
         <NameSheet
           title={t('profile.account.changeName')}
-          subtitle={t('profile.account.nameHint')}
+          hint={t('profile.account.nameHint')}
           label={t('profile.account.name')}
           currentName={user.displayName}
           inputProps={{ autoCapitalize: 'words', autoComplete: 'name' }}

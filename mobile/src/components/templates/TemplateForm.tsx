@@ -7,13 +7,12 @@ import { FormFooter } from '@/components/ui/FormFooter';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { ScreenHeader } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
-import { useAdminRefetch } from '@/hooks/useAdminRefetch';
+import { useAdminSave } from '@/hooks/useAdminSave';
 import { useAppForm } from '@/hooks/useAppForm';
 import { useAppServices } from '@/hooks/useAppServices';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
-import { useFeedback } from '@/hooks/useFeedback';
 import { useFormSubmission } from '@/hooks/useFormSubmission';
-import { hasErrorCode } from '@/lib/requestError';
+import { getDuplicateNameFailure } from '@/lib/refusals';
 import { templateFormSchema, type TemplateFormValues } from '@/lib/templateForm';
 import { navigateBack } from '@/services/navigation';
 
@@ -23,8 +22,7 @@ import { StepList } from './StepList';
 export function TemplateForm({ template }: { template?: FlowTemplate }): ReactNode {
   const { t } = useTranslation();
   const { api } = useAppServices();
-  const { showSuccess } = useFeedback();
-  const refetchAdminData = useAdminRefetch();
+  const completeSave = useAdminSave();
   const form = useAppForm(templateFormSchema, {
     name: template?.name ?? '',
     steps: template?.steps ?? [],
@@ -37,16 +35,16 @@ export function TemplateForm({ template }: { template?: FlowTemplate }): ReactNo
   }
 
   async function saveTemplate(values: TemplateFormValues): Promise<void> {
-    if (template) await api.templates.updateTemplate(template.id, values);
-    else await api.templates.createTemplate(values);
-    await refetchAdminData();
+    const request = template
+      ? api.templates.updateTemplate(template.id, values)
+      : api.templates.createTemplate(values);
 
-    showSuccess(t('templates.saved'));
+    await completeSave(request, t('templates.saved'));
     closeScreen();
   }
 
   const submission = useFormSubmission(form, saveTemplate, (error) =>
-    hasErrorCode(error, 'duplicate') ? { name: 'name', message: t('common.duplicateName') } : null,
+    getDuplicateNameFailure(t, error),
   );
 
   return (

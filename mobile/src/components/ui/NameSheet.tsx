@@ -6,7 +6,7 @@ import * as z from 'zod';
 
 import { useAppForm } from '@/hooks/useAppForm';
 import { useFormSubmission } from '@/hooks/useFormSubmission';
-import { hasErrorCode } from '@/lib/requestError';
+import { getDuplicateNameFailure } from '@/lib/refusals';
 
 import { FormSheet } from './FormSheet';
 import { FormTextField } from './FormTextField';
@@ -15,8 +15,8 @@ const nameFormSchema = z.object({ name: nameInputSchema });
 
 interface NameSheetProps {
   title: string;
-  subtitle?: string;
   label: string;
+  hint?: string;
   /** Omitted for a new record. */
   currentName?: string;
   inputProps?: Pick<TextInputProps, 'placeholder' | 'autoCapitalize' | 'autoComplete'>;
@@ -30,7 +30,8 @@ interface NameSheetProps {
 }
 
 export function NameSheet(props: NameSheetProps): ReactNode {
-  const { label, currentName, inputProps, isRepeatable, onSave, children, ...sheetProps } = props;
+  const { label, hint, currentName, inputProps, isRepeatable, onSave, children, ...sheetProps } =
+    props;
   const { t } = useTranslation();
   const form = useAppForm(nameFormSchema, { name: currentName ?? '' });
 
@@ -42,7 +43,7 @@ export function NameSheet(props: NameSheetProps): ReactNode {
   }
 
   const submission = useFormSubmission(form, saveName, (error) =>
-    hasErrorCode(error, 'duplicate') ? { name: 'name', message: t('common.duplicateName') } : null,
+    getDuplicateNameFailure(t, error),
   );
 
   return (
@@ -56,6 +57,7 @@ export function NameSheet(props: NameSheetProps): ReactNode {
         control={form.control}
         name="name"
         label={label}
+        hint={hint}
         characterLimit={MAX_NAME_LENGTH}
         autoFocus
         autoCorrect={false}

@@ -6,7 +6,7 @@ export const templates = {
   emptyMessage:
     'Save the steps that most cars go through. A new car then gets all its work orders in one tap.',
   name: 'Template name',
-  namePlaceholder: 'Used car',
+  namePlaceholder: 'For example, Used car',
   steps: 'Steps',
   stepsHint: 'Each step waits for the one before it.',
   stepsRequired: 'Add at least one step',
