@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
 
 const TEXT_SCALE = 2;
-// react-native-web gives each outermost `Text` this attribute. Tab labels do not scale on a phone.
-const TEXT_SELECTOR = ':is([dir="auto"], input, textarea):not([role="tablist"] a *)';
+// react-native-web gives each outermost `Text` this attribute.
+const TEXT_SELECTOR = '[dir="auto"], input, textarea';
 
 /**
  * Approximates a system text size of 200%. The page does not show `maxFontSizeMultiplier`, so text
