@@ -8,6 +8,8 @@ import { createDeployment } from './support/deployment';
 import { Workload } from './support/workload';
 
 const OUTAGE_COUNT = 5;
+// As many as a server runs at once.
+const HELD_JOB_COUNT = 4;
 const CONCURRENCY = 6;
 const SCENARIO_TIMEOUT_MS = 120_000;
 
@@ -82,16 +84,23 @@ test('a socket that was open during an outage is told to sync', async () => {
   await expect.poll(() => liveClient.countChanges()).toBeGreaterThan(0);
 });
 
-test('jobs run again after one of them ended during an outage', async () => {
+test('jobs run again after several ended during an outage', { timeout: 60_000 }, async () => {
   relay.holdResponses();
-  await createVehicle(dealer);
-  await vi.waitUntil(() => relay.heldResponses.length > 0, WAIT_OPTIONS);
+  for (let jobCount = 1; jobCount <= HELD_JOB_COUNT; jobCount += 1) {
+    await createVehicle(dealer);
+    await vi.waitUntil(() => relay.heldResponses.length >= jobCount, WAIT_OPTIONS);
+  }
 
   let creation: Promise<unknown> | undefined;
-  await runDuringOutage(() => {
-    relay.releaseResponses();
+  await runDuringOutage(async () => {
     creation = createVehicle(dealer);
-    return waitForRefusals(10);
+
+    // The refusals separate the jobs' endings in time.
+    while (relay.heldResponses.length > 0) {
+      relay.releaseOldestResponse();
+      await waitForRefusals(3);
+    }
+    relay.releaseResponses();
   });
   await creation;
 

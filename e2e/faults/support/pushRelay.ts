@@ -33,9 +33,13 @@ export class PushRelay {
     this.isHolding = true;
   }
 
+  releaseOldestResponse(): void {
+    this.heldResponses.shift()?.end('{"logs":[]}');
+  }
+
   releaseResponses(): void {
     this.isHolding = false;
-    for (const response of this.heldResponses.splice(0)) response.end('{"logs":[]}');
+    while (this.heldResponses.length > 0) this.releaseOldestResponse();
   }
 
   stop(): void {
