@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { Keyboard } from 'react-native';
 
 import { useAppServices } from './useAppServices';
 import { useNoteDrafts } from './useNoteDrafts';
@@ -41,7 +42,10 @@ export function useNotePhotoPicker(
   }
 
   async function addPhotos(pick: () => Promise<string[]>): Promise<void> {
+    // The keyboard would otherwise return with the app and cover the picked photos.
+    Keyboard.dismiss();
     setFailure(null);
+
     await drafts.runPicker(orderId, pick).then(importPhotos, () => setFailure('picker_failed'));
   }
 

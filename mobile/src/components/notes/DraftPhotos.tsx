@@ -38,6 +38,9 @@ export function DraftPhotos({ photoIds, picker, onRemove }: DraftPhotosProps): R
         title={t('notes.composer.photos')}
         detail={t('notes.composer.photoCount', { count, maximum: MAX_NOTE_PHOTO_COUNT })}
       />
+
+      {picker.failure && <PickFailureBanner failure={picker.failure} />}
+
       <Row wrap>
         <Button
           {...buttonProps}
@@ -52,8 +55,6 @@ export function DraftPhotos({ photoIds, picker, onRemove }: DraftPhotosProps): R
           onPress={() => picker.pickFromLibrary(remainingCount)}
         />
       </Row>
-
-      {picker.failure && <PickFailureBanner failure={picker.failure} />}
 
       <PhotoGrid>
         {photoIds.map((photoId, index) => (

@@ -75,6 +75,7 @@ export function NoteComposer({ order, initialDraft }: NoteComposerProps): ReactN
         value={form.text}
         onChangeText={form.changeText}
         error={form.textError}
+        hint={form.isDraftStored ? t('notes.composer.draftStored') : undefined}
         characterLimit={MAX_NOTE_LENGTH}
         multiline
         // With photos in the draft, the keyboard would cover them.

@@ -23,6 +23,7 @@ export const notes = {
     posted: 'Note added',
     queued: 'Note saved. It is sent when you are back online.',
     offline: 'No connection. The note is sent when you are back online.',
+    draftStored: 'Kept as a draft until you post it',
     draftNotStored: 'This phone is out of storage, so the draft is not saved. Free up some space.',
     discard: 'Discard draft',
     discardTitle: 'Discard your draft for {{regNo}}?',

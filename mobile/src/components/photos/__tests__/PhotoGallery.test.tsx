@@ -32,9 +32,9 @@ test('it shows the newest 12 photos until Show all is pressed', async () => {
 });
 
 test('a thumbnail opens the viewer on its photo', async () => {
-  await openGallery([buildPhoto(order, { tag: 'front' }), buildPhoto(order, { tag: 'damage' })]);
+  await openGallery([buildPhoto(order, { tag: 'front' }), buildPhoto(order, { tag: 'rear' })]);
 
-  await pressButton('Damage photo by Sara Lind');
+  await pressButton('Rear photo by Sara Lind');
 
   expect(await screen.findByText('2 of 2')).toBeOnTheScreen();
 });
