@@ -1,4 +1,9 @@
-import { ERROR_STATUS_CODES, type ErrorBody, type ErrorCode } from '@prepline/contract';
+import {
+  ERROR_STATUS_CODES,
+  type ErrorBody,
+  type ErrorCode,
+  type ErrorDetails,
+} from '@prepline/contract';
 
 /** A setting or the environment prevents start-up. Entries print its message without a stack. */
 export class ConfigError extends Error {}
@@ -26,6 +31,26 @@ export class ApiError extends Error {
 
 export function createNotFoundError(resourceName: string, id: string): ApiError {
   return new ApiError('not_found', `${resourceName} ${id} does not exist`);
+}
+
+interface FieldProblem {
+  field: string;
+  /** The received value, for the message. */
+  value?: string;
+  /** Completes a sentence that starts with the field, such as "must not be empty". */
+  problem: string;
+  details?: ErrorDetails;
+}
+
+export function createFieldError(
+  code: ErrorCode,
+  { field, value, problem, details }: FieldProblem,
+): ApiError {
+  const subject = value === undefined ? field : `${field} ${value}`;
+  return new ApiError(code, `${subject} ${problem}`, {
+    fieldErrors: { [field]: problem },
+    details,
+  });
 }
 
 /** Returns the only row of a query that always produces one, such as `insert … returning`. */

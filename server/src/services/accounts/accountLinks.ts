@@ -1,7 +1,7 @@
 import { and, eq, isNull } from 'drizzle-orm';
 
 import type { Database } from '../../core/database';
-import { ApiError, getOnlyRow } from '../../core/errors';
+import { createFieldError, getOnlyRow } from '../../core/errors';
 import { accounts, users } from '../../models/users';
 
 /**
@@ -28,9 +28,10 @@ export async function reserveAccount(
   if (!activeUser) return account.id;
 
   const isSameDealer = activeUser.dealerId === dealerId;
-  const problem = `is already a member of ${isSameDealer ? 'this' : 'another'} dealer`;
-  throw new ApiError('duplicate', `email ${email} ${problem}`, {
-    fieldErrors: { email: problem },
+  throw createFieldError('duplicate', {
+    field: 'email',
+    value: email,
+    problem: `is already a member of ${isSameDealer ? 'this' : 'another'} dealer`,
     details: isSameDealer ? undefined : { reason: 'email_at_other_dealer' },
   });
 }

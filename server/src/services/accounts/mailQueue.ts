@@ -6,6 +6,7 @@ import type { Database } from '../../core/database';
 import { getOnlyRow } from '../../core/errors';
 import { enqueueJob } from '../../core/jobQueue';
 import { pendingMail } from '../../models/pendingMail';
+import { accounts } from '../../models/users';
 
 const BATCH_SIZE = 10;
 // Longer than the SMTP timeouts allow one attempt to take.
@@ -14,21 +15,38 @@ const FIRST_RETRY_SECONDS = 2;
 const MAX_RETRY_SECONDS = 60;
 
 export type PendingMailRow = typeof pendingMail.$inferSelect;
-type MailRequest = Pick<typeof pendingMail.$inferInsert, 'accountId' | 'kind' | 'invitedById'>;
 
-/** Replaces the account's unsent mail of the same kind. */
+interface MailRequest extends Pick<PendingMailRow, 'kind' | 'invitedById'> {
+  email: string;
+}
+
+/** Replaces the unsent mail of the same kind to `email`. An address without an account gets none. */
 export async function enqueueMail(
   transaction: Database,
-  request: MailRequest,
+  { email, kind, invitedById }: MailRequest,
   now: Date,
 ): Promise<void> {
   // With a new ID, an attempt that is under way cannot delete the replacement.
-  const mail = { ...request, id: randomUUID(), attemptCount: 0, nextAttemptAt: now };
+  const id = randomUUID();
+  const accountMail = transaction
+    .select({
+      id: sql`${id}`.as('id'),
+      accountId: accounts.id,
+      kind: sql`${kind}`.as('kind'),
+      invitedById: sql`${invitedById}`.as('invited_by_id'),
+      attemptCount: sql`0`.as('attempt_count'),
+      nextAttemptAt: sql`${now}`.as('next_attempt_at'),
+    })
+    .from(accounts)
+    .where(eq(accounts.email, email));
 
   await transaction
     .insert(pendingMail)
-    .values(mail)
-    .onConflictDoUpdate({ target: [pendingMail.accountId, pendingMail.kind], set: mail });
+    .select(accountMail)
+    .onConflictDoUpdate({
+      target: [pendingMail.accountId, pendingMail.kind],
+      set: { id, invitedById, attemptCount: 0, nextAttemptAt: now },
+    });
   await enqueueJob(transaction, 'sendPendingMail');
 }
 

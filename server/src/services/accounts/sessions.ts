@@ -13,7 +13,7 @@ import { users } from '../../models/users';
 import { getProfile } from './profile';
 
 /** Counted from the last refresh. */
-export const SESSION_LIFETIME_DAYS = 90;
+const SESSION_LIFETIME_DAYS = 90;
 const REFRESH_TOKEN_BYTES = 32;
 
 function hashRefreshToken(refreshToken: string): string {

@@ -22,27 +22,35 @@ function hashCode({ config }: ServerContext, accountId: string, code: string): s
     .digest('base64url');
 }
 
-/** Has the same outcome for every address. Only a known account gets mail. */
+/**
+ * Only a known account gets mail. Every address runs the same statements and enqueues the mail job,
+ * so that neither the answer nor its latency reveals which accounts exist.
+ */
 export async function requestSignInCode(context: ServerContext, email: string): Promise<void> {
   await consumeAttempt(context, CODE_REQUEST_LIMIT, email);
   const now = context.clock.getTime();
+  const expiresAt = addMinutes(now, CODE_LIFETIME_MINUTES);
 
   await runTransaction(context.database, async (transaction) => {
-    const [account] = await transaction.select().from(accounts).where(eq(accounts.email, email));
-    if (!account) return;
-
     // The mail row is locked before the code row, which is the mail job's lock order.
-    await enqueueMail(transaction, { accountId: account.id, kind: 'sign_in_code' }, now);
+    await enqueueMail(transaction, { email, kind: 'sign_in_code', invitedById: null }, now);
 
-    const code = {
-      codeHash: null,
-      guessCount: 0,
-      expiresAt: addMinutes(now, CODE_LIFETIME_MINUTES),
-    };
+    const accountCode = transaction
+      .select({
+        accountId: accounts.id,
+        codeHash: sql`null`.as('code_hash'),
+        guessCount: sql`0`.as('guess_count'),
+        expiresAt: sql`${expiresAt}`.as('expires_at'),
+      })
+      .from(accounts)
+      .where(eq(accounts.email, email));
     await transaction
       .insert(signInCodes)
-      .values({ accountId: account.id, ...code })
-      .onConflictDoUpdate({ target: signInCodes.accountId, set: code });
+      .select(accountCode)
+      .onConflictDoUpdate({
+        target: signInCodes.accountId,
+        set: { codeHash: null, guessCount: 0, expiresAt },
+      });
   });
 }
 

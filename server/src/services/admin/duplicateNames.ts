@@ -1,5 +1,5 @@
 import { isUniqueViolation } from '../../core/databaseErrors';
-import { ApiError } from '../../core/errors';
+import { createFieldError } from '../../core/errors';
 
 /** Returns a `catch` handler that reports a violation of `constraintName` as a duplicate `field`. */
 export function createDuplicateHandler(
@@ -8,9 +8,6 @@ export function createDuplicateHandler(
 ): (error: unknown) => never {
   return (error) => {
     if (!isUniqueViolation(error, constraintName)) throw error;
-
-    throw new ApiError('duplicate', `${field} is already in use`, {
-      fieldErrors: { [field]: 'is already in use' },
-    });
+    throw createFieldError('duplicate', { field, problem: 'is already in use' });
   };
 }

@@ -3,7 +3,7 @@ import { and, eq, isNull, ne } from 'drizzle-orm';
 import { isDeepStrictEqual } from 'node:util';
 
 import type { RequestContext } from '../../core/context';
-import { ApiError, getOnlyRow } from '../../core/errors';
+import { ApiError, createFieldError, getOnlyRow } from '../../core/errors';
 import { memberships, users } from '../../models/users';
 import { deleteAccountIfUnused, reserveAccount } from '../accounts/accountLinks';
 import { enqueueMail } from '../accounts/mailQueue';
@@ -15,8 +15,8 @@ import { getActiveStation } from '../scope';
 import { markAccessChanged, runAdminWrite } from './adminWrite';
 import { getMember, type MemberRow } from './memberQueries';
 
-function enqueueInvitation(write: DealerWrite, accountId: string): Promise<void> {
-  const invitation = { accountId, kind: 'invitation', invitedById: write.authorId } as const;
+function enqueueInvitation(write: DealerWrite, email: string): Promise<void> {
+  const invitation = { email, kind: 'invitation', invitedById: write.authorId } as const;
   return enqueueMail(write.database, invitation, write.now);
 }
 
@@ -79,7 +79,7 @@ export function inviteMember(context: RequestContext, input: InviteMemberInput):
 
     await replaceMemberships(write, userId, input.stationIds);
     await markAccessChanged(write, [userId]);
-    await enqueueInvitation(write, accountId);
+    await enqueueInvitation(write, input.email);
     return getMember(write.database, write.dealerId, userId);
   });
 }
@@ -89,7 +89,7 @@ export async function resendInvitation(context: RequestContext, userId: string):
   const member = await getMember(database, user.dealerId, userId);
 
   await consumeAttempt(context, INVITATION_RESEND_LIMIT, member.email);
-  await runAdminWrite(context, (write) => enqueueInvitation(write, member.accountId));
+  await runAdminWrite(context, (write) => enqueueInvitation(write, member.email));
 }
 
 /** Moves an unanswered invitation to another address. */
@@ -102,8 +102,10 @@ async function changeEmail(write: DealerWrite, member: MemberRow, email: string)
     and(eq(users.authId, accountId), eq(users.dealerId, dealerId)),
   );
   if (formerUserCount > 0) {
-    throw new ApiError('duplicate', `email ${email} belongs to a removed member; invite it again`, {
-      fieldErrors: { email: 'belongs to a removed member' },
+    throw createFieldError('duplicate', {
+      field: 'email',
+      value: email,
+      problem: 'belongs to a removed member',
     });
   }
 
@@ -112,12 +114,14 @@ async function changeEmail(write: DealerWrite, member: MemberRow, email: string)
     .set({ authId: accountId })
     .where(and(eq(users.id, member.id), isNull(users.firstSignedInAt)));
   if (rowCount === 0) {
-    const problem = 'cannot change after the member has signed in';
-    throw new ApiError('invalid_input', `email ${problem}`, { fieldErrors: { email: problem } });
+    throw createFieldError('invalid_input', {
+      field: 'email',
+      problem: 'cannot change after the member has signed in',
+    });
   }
 
   await deleteAccountIfUnused(database, member.accountId);
-  await enqueueInvitation(write, accountId);
+  await enqueueInvitation(write, email);
 }
 
 export function updateMember(

@@ -1,3 +1,4 @@
+import { like } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import { expect, onTestFinished, test } from 'vitest';
 
@@ -5,6 +6,7 @@ import { ApiClient } from '../../../../testing/apiClient';
 import { insertWorker, setTestPassword, TEST_PASSWORD } from '../../../../testing/signInFixture';
 import { startSuiteServer } from '../../../../testing/suiteServer';
 import { createServer } from '../../../createServer';
+import { rateLimits } from '../../../models/rateLimits';
 
 const server = await startSuiteServer();
 const api = new ApiClient(server);
@@ -127,3 +129,26 @@ test('an IP address gets 1,000 requests a minute, whatever X-Forwarded-For it se
 
   expect(await countStatuses(101, sendRequest)).toEqual({ 401: 100, 429: 1 });
 }, 90_000);
+
+test.each([
+  { clientIps: ['203.0.113.1', '203.0.113.2'], pattern: '%:203.0.113.%', expectedCounts: [1, 1] },
+  { clientIps: ['2001:db8::1', '2001:db8::2'], pattern: '%:2001:db8:%', expectedCounts: [2] },
+])(
+  'behind a trusted proxy, requests from $clientIps count as $expectedCounts',
+  async ({ clientIps, pattern, expectedCounts }) => {
+    const config = { ...server.context.config, trustedProxies: ['loopback'] };
+    const proxiedServer = await createServer(config, server.context);
+    onTestFinished(() => proxiedServer.app.close());
+
+    for (const clientIp of clientIps) {
+      const headers = { 'x-forwarded-for': clientIp };
+      await new ApiClient(proxiedServer).request('POST', '/auth/refresh', {}, headers);
+    }
+
+    const rows = await server.context.database
+      .select()
+      .from(rateLimits)
+      .where(like(rateLimits.key, pattern));
+    expect(rows.map(({ attemptCount }) => attemptCount)).toEqual(expectedCounts);
+  },
+);

@@ -1,10 +1,12 @@
 import { eq } from 'drizzle-orm';
-import { expect, test } from 'vitest';
+import type { PoolClient, QueryConfig } from 'pg';
+import { expect, onTestFinished, test, vi } from 'vitest';
 
 import { ApiClient } from '../../../../testing/apiClient';
 import { createDealerFixture } from '../../../../testing/dealerFixture';
 import { insertWorker, requestCode, waitForMail } from '../../../../testing/signInFixture';
 import { startSuiteServer } from '../../../../testing/suiteServer';
+import { createServer, type Server } from '../../../createServer';
 import { signInCodes } from '../../../models/signInCodes';
 import { accounts } from '../../../models/users';
 
@@ -27,6 +29,19 @@ async function getStoredCode(email: string) {
     .innerJoin(accounts, eq(accounts.id, signInCodes.accountId))
     .where(eq(accounts.email, email));
   return row?.sign_in_codes;
+}
+
+/** Resolves to the SQL of a code request. Its sequential queries all reuse one idle connection. */
+async function listRequestStatements(idleServer: Server, email: string): Promise<string[]> {
+  const client: PoolClient = await idleServer.context.database.$client.connect();
+  const querySpy = vi.spyOn(client, 'query');
+  client.release();
+
+  await new ApiClient(idleServer).send('POST', '/auth/code/request', { email });
+
+  const statements = querySpy.mock.calls.map(([query]) => (query as QueryConfig).text ?? query);
+  querySpy.mockRestore();
+  return statements;
 }
 
 test('a mailed code returns tokens and the user', async () => {
@@ -151,6 +166,16 @@ test('a request gets the same answer for a known and an unknown address', async 
     { status: 204, body: Buffer.alloc(0) },
     { status: 204, body: Buffer.alloc(0) },
   ]);
+});
+
+test('a request runs the same statements for a known and an unknown address', async () => {
+  const { email } = await insertWorker(server);
+  const serverWithoutJobs = await createServer(server.context.config, server.context);
+  onTestFinished(() => serverWithoutJobs.app.close());
+
+  expect(await listRequestStatements(serverWithoutJobs, 'visitor@example.com')).toEqual(
+    await listRequestStatements(serverWithoutJobs, email),
+  );
 });
 
 test('an unknown address gets no mail', async () => {

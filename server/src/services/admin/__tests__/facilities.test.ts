@@ -7,7 +7,7 @@ import {
   type DealerFixture,
   type TestUser,
 } from '../../../../testing/dealerFixture';
-import { createOrder } from '../../../../testing/orderFixture';
+import { createOrder, getOrderDetail } from '../../../../testing/orderFixture';
 import { startSuiteServer } from '../../../../testing/suiteServer';
 
 const server = await startSuiteServer();
@@ -114,6 +114,18 @@ test('a facility can be deleted once its stations are', async () => {
   await coordinator.api.send('DELETE', `/admin/facilities/${facility.id}`);
 
   expect(await listFacilities(coordinator)).toEqual([]);
+});
+
+test("history keeps a deleted facility's name", async () => {
+  const fixture = await createDealerFixture(server);
+  const { coordinator, facility, workshop, detailing } = fixture;
+  const order = await createOrder(fixture, { status: 'checked_out' });
+  await coordinator.api.send('DELETE', `/admin/stations/${workshop.id}`);
+  await coordinator.api.send('DELETE', `/admin/stations/${detailing.id}`);
+
+  await coordinator.api.send('DELETE', `/admin/facilities/${facility.id}`);
+
+  expect((await getOrderDetail(coordinator, order)).order.station.facilityName).toBe('North site');
 });
 
 test("a deleted facility's name can be used again", async () => {

@@ -1,2 +1,0 @@
-export { createDealer } from './dealers';
-export { hashPassword } from './passwordHashing';
