@@ -3,7 +3,7 @@ import { addMinutes, getUnixTime } from 'date-fns';
 
 import type { Clock } from '../adapters/clock';
 
-export const ACCESS_TOKEN_LIFETIME_MINUTES = 15;
+const ACCESS_TOKEN_LIFETIME_MINUTES = 15;
 
 interface AccessTokenClaims {
   sid: string;

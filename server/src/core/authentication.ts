@@ -10,7 +10,7 @@ import { ApiError } from './errors';
 
 const MAX_IDEMPOTENCY_KEY_LENGTH = 128;
 
-export type RouteAccess = 'public' | 'member' | 'coordinator';
+type RouteAccess = 'public' | 'member' | 'coordinator';
 
 declare module 'fastify' {
   interface FastifyContextConfig {

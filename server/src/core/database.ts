@@ -6,8 +6,12 @@ import { ConfigError } from './errors';
 
 const POOL_SIZE = 10;
 const CONNECTION_TIMEOUT_MS = 10_000;
-/** With JIT, PostgreSQL compiles a long list's query on every run, which takes longer than running it. */
-export const CONNECTION_OPTIONS = '-c jit=off';
+export const CONNECTION_OPTIONS = [
+  // With JIT, PostgreSQL compiles a long list's query on every run, which takes longer than running it.
+  '-c jit=off',
+  // A server that loses its network during a write would hold its dealer's lock until TCP times out.
+  '-c idle_in_transaction_session_timeout=30s',
+].join(' ');
 
 /** Runs queries, either on the pool or inside a transaction. */
 export type Database = NodePgDatabase;

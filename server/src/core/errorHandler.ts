@@ -38,9 +38,13 @@ export function handleError(
   const apiError = convertToApiError(error);
   const { retryAfterSeconds } = apiError.options;
 
-  if (apiError.statusCode >= 500)
+  if (apiError.statusCode >= 500) {
     request.log.error({ err: unwrapQueryError(error) }, apiError.message);
+  }
   if (retryAfterSeconds !== undefined) reply.header('retry-after', retryAfterSeconds);
+
+  // A malformed URL fails before the hook that sets this header.
+  reply.header('x-request-id', request.id);
   reply.status(apiError.statusCode).send(apiError.toBody());
 }
 

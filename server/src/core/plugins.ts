@@ -32,7 +32,11 @@ export async function registerPlugins(app: FastifyInstance, config: ServerConfig
       components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
       security: [{ bearer: [] }],
     },
-    transform: jsonSchemaTransform,
+    transform(document) {
+      const { schema, url } = jsonSchemaTransform(document);
+      const isPublic = document.route.config?.access === 'public';
+      return { url, schema: isPublic ? { ...schema, security: [] } : schema };
+    },
   });
   await app.register(websocket, {
     options: { maxPayload: MAX_WEBSOCKET_MESSAGE_BYTES },

@@ -4,7 +4,7 @@ import * as z from 'zod';
 import type { Router } from '../core/router';
 
 const routeOptions = {
-  config: { access: 'public', rateLimit: false },
+  config: { access: 'public' },
   logLevel: 'warn',
   schema: { response: { 200: z.object({ status: z.literal('ok') }) } },
 } as const;

@@ -32,3 +32,12 @@ test('a lost database connection is a 503 with Retry-After', async () => {
 
   expect(response).toMatchObject({ statusCode: 503, headers: { 'retry-after': '2' } });
 });
+
+test.each(['ECONNREFUSED', 'EHOSTUNREACH', 'ENETUNREACH'])(
+  'a database connection that fails with %s is a 503',
+  async (code) => {
+    const { response } = await respondToError(Object.assign(new Error('connect failed'), { code }));
+
+    expect(response.statusCode).toBe(503);
+  },
+);

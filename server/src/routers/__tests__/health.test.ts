@@ -16,6 +16,24 @@ test('the OpenAPI document lists the routes', async () => {
   expect(document.paths).toHaveProperty(['/health/ready']);
 });
 
+test.each([
+  ['/auth/password', []],
+  ['/orders', [{ bearer: [] }]],
+])('in the OpenAPI document POST %s has the security %j', async (path, expectedSecurity) => {
+  const document = await api.send('GET', '/openapi.json');
+
+  expect(document.paths[path].post.security ?? document.security).toEqual(expectedSecurity);
+});
+
+test.each(['/health/live', '/unknown', '/orders', '/orders/%E0%A4%A'])(
+  'the response to %s has a request ID',
+  async (path) => {
+    const { headers } = await api.request('GET', path);
+
+    expect(headers['x-request-id']).toMatch(/^[0-9a-f-]{36}$/);
+  },
+);
+
 test('an unknown path is a 404 in the error format', async () => {
   const response = await api.request('GET', '/unknown');
 
