@@ -134,7 +134,7 @@ defineScene('new order, vehicle picker', async ({ openApp }) => {
   const page = await openApp('omar', { path: '/new-order' });
 
   await tapButton(page, /^Vehicle: /);
-  await expect(page.getByText('BNE926')).toBeVisible();
+  await expect(page.getByRole('dialog').getByText('BNE926')).toBeVisible();
   return page;
 });
 

@@ -42,7 +42,7 @@ async function openVehicle(
   const { vehicleId } = await getOrder('ABC123', 'Workshop');
   const page = await openApp(user, { path: `/vehicles/${vehicleId}` });
 
-  await expect(page.getByText('Volvo XC60')).toBeVisible();
+  await expect(page.getByLabel(/^Arrived: /)).toBeVisible();
   return page;
 }
 
@@ -152,7 +152,7 @@ defineScene('detail, longest text', async ({ openApp, createLongTextDealer }) =>
   const { coordinator, vehicle } = await createLongTextDealer();
   const page = await openApp(coordinator, { path: `/vehicles/${vehicle.id}` });
 
-  await expect(page.getByText(vehicle.regNo)).toBeVisible();
+  await expect(page.getByLabel(/^Arrived: /)).toBeVisible();
   return page;
 });
 

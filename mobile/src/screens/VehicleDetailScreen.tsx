@@ -81,7 +81,7 @@ export function VehicleDetailScreen(): ReactNode {
       />
       {isCoordinator && (
         <Button
-          {...(isFinished ? actions.startPreparation : actions.addStep)}
+          {...(isFinished ? { ...actions.startPreparation, icon: undefined } : actions.addStep)}
           style={styles.button}
         />
       )}
@@ -93,7 +93,13 @@ export function VehicleDetailScreen(): ReactNode {
       <QueryContent query={query} skeleton={<SkeletonList />}>
         {(detail) => (
           <>
-            {preparation && <VehicleOverview vehicle={detail.vehicle} preparation={preparation} />}
+            {preparation && (
+              <VehicleOverview
+                vehicle={detail.vehicle}
+                preparation={preparation}
+                flow={detail.flow}
+              />
+            )}
             <VehicleHistory
               detail={detail}
               onAddTemplate={isCoordinator ? actions.addTemplate.onPress : undefined}

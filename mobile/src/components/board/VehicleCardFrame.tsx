@@ -5,8 +5,8 @@ import { StyleSheet } from 'react-native';
 
 import { Badge } from '@/components/ui/Badge';
 import { TouchableCard } from '@/components/ui/Card';
-import { MetaItem } from '@/components/ui/MetaItem';
-import { Column, Row } from '@/components/ui/Stack';
+import { Icon } from '@/components/ui/Icon';
+import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Plate } from '@/components/vehicles/Plate';
 import { SPACING } from '@/constants/theme';
@@ -69,9 +69,12 @@ export function LocationLine({
         {children}
       </Text>
       {vehicle.locationText !== '' && (
-        <Column style={styles.location}>
-          <MetaItem icon="locationOutline" text={vehicle.locationText} />
-        </Column>
+        <Row gap="xs" style={styles.location}>
+          <Icon name="locationOutline" size={15} />
+          <Text variant="caption" color="textSecondary" numberOfLines={1}>
+            {vehicle.locationText}
+          </Text>
+        </Row>
       )}
     </Row>
   );

@@ -43,10 +43,14 @@ export function DependencySelect({
       })),
   ];
   const dependency = steps.find(({ id }) => id === value);
-  const hint =
-    dependency && !isFinishedStatus(dependency.status)
-      ? t('planning.order.waitingHint', { station: dependency.station.name })
-      : t('planning.order.noDependencyHint');
+  const hint = dependency
+    ? t(
+        isFinishedStatus(dependency.status)
+          ? 'planning.order.finishedHint'
+          : 'planning.order.waitingHint',
+        { station: dependency.station.name },
+      )
+    : t('planning.order.noDependencyHint');
 
   return (
     <>

@@ -52,6 +52,11 @@ export function NewVehicleForm({ facilities }: { facilities: readonly Facility[]
         value={{ facilityId, locationText }}
         onChange={changeLocation}
       />
+      <Controller
+        control={control}
+        name="dueAt"
+        render={({ field }) => <DueDateField value={field.value} onChange={field.onChange} />}
+      />
       {!isForOrder && (
         <Controller
           control={control}
@@ -59,11 +64,6 @@ export function NewVehicleForm({ facilities }: { facilities: readonly Facility[]
           render={({ field }) => <TemplateField value={field.value} onChange={field.onChange} />}
         />
       )}
-      <Controller
-        control={control}
-        name="dueAt"
-        render={({ field }) => <DueDateField value={field.value} onChange={field.onChange} />}
-      />
 
       {duplicate && (
         <DuplicateVehicleSheet

@@ -30,6 +30,7 @@ export const planning = {
     dependsOn: 'Depends on',
     noDependency: 'Nothing',
     noDependencyHint: 'Can be booked at once',
+    finishedHint: '{{station}} is already done',
     waitingHint: 'Waits until {{station}} is done',
     cycle: 'That step already waits for this one. Choose another.',
   },

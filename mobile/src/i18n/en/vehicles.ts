@@ -58,7 +58,8 @@ export const vehicles = {
   detail: {
     title: 'Vehicle',
     vin: 'VIN {{vin}}',
-    location: 'Location',
+    stepsDone: 'Steps done',
+    stepShare: '{{finishedCount}} of {{stepCount}}',
     arrived: 'Arrived',
     due: 'Due',
     notSet: 'Not set',
