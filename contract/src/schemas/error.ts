@@ -23,7 +23,7 @@ export const ERROR_STATUS_CODES = {
 } as const;
 export type ErrorCode = keyof typeof ERROR_STATUS_CODES;
 
-export const REFUSAL_REASONS = [
+const REFUSAL_REASONS = [
   'station_has_open_orders',
   'station_in_templates',
   'facility_has_stations',
@@ -32,7 +32,6 @@ export const REFUSAL_REASONS = [
   'preparation_in_progress',
   'dependency_cycle',
 ] as const;
-export type RefusalReason = (typeof REFUSAL_REASONS)[number];
 
 export const errorDetailsSchema = z.object({
   reason: z.enum(REFUSAL_REASONS).optional(),

@@ -13,8 +13,7 @@ export const PHOTO_TAGS = [
 ] as const;
 export type PhotoTag = (typeof PHOTO_TAGS)[number];
 
-export const UPLOAD_STATES = ['pending', 'uploaded', 'failed'] as const;
-export type UploadState = (typeof UPLOAD_STATES)[number];
+const UPLOAD_STATES = ['pending', 'uploaded', 'failed'] as const;
 
 export const photoSchema = z.object({
   id: idSchema,
