@@ -2,7 +2,7 @@ import { changeStatus } from '@prepline/server/testing/orderFixture';
 import { randomUUID } from 'node:crypto';
 
 import { tapButton } from '../../support/controls';
-import { getOrderRow, showTimeline } from '../../support/orderScreens';
+import { getDetailStatus, getOrderRow, showTimeline } from '../../support/orderScreens';
 import { failRequests, holdRequests } from '../../support/requests';
 import { openLongTextOrder, openOrder } from '../support/openOrder';
 import { defineScene, expect } from '../support/scene';
@@ -38,7 +38,7 @@ defineScene('offline with a pending change', async (context) => {
 
   await page.context().setOffline(true);
   await tapButton(page, 'Pause');
-  await expect(page.getByText('Pending')).toBeVisible();
+  await expect(getDetailStatus(page).getByText('Pending')).toBeVisible();
   return page;
 });
 

@@ -2,18 +2,17 @@ import { getNextStatus, type OrderAction, type OrderStatus } from '@prepline/con
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Stack';
 import type { IconName } from '@/constants/icons';
 import { MAIN_ACTION_HEIGHT } from '@/constants/theme';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useIsSettling } from '@/hooks/useIsSettling';
 import type { RunOrderAction } from '@/hooks/useOrderActions';
 import type { DisplayedOrder } from '@/lib/displayedTypes';
-
-const MIN_WIDTH_FOR_ICONS = 360;
 
 /** The last action of each status is its main one. */
 const BAR_ACTIONS: Record<OrderStatus, OrderAction[]> = {
@@ -46,14 +45,14 @@ interface OrderActionBarProps {
 
 export function OrderActionBar({ order, onAction }: OrderActionBarProps): ReactNode {
   const { t } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrow();
   const actions = BAR_ACTIONS[order.status].filter(
     (action) => getNextStatus(order, action) !== null,
   );
   // Finish takes the position of Start, so the second tap of a double tap would end the work.
   const isSettling = useIsSettling(actions.join());
 
-  const hasRoomForIcons = actions.length === 1 || width / fontScale >= MIN_WIDTH_FOR_ICONS;
+  const hasRoomForIcons = actions.length === 1 || !isNarrow;
   const openNoteComposer = (): void => router.navigate(`/orders/${order.id}/note`);
 
   if (actions.length === 0) {

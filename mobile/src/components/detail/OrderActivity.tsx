@@ -32,7 +32,7 @@ export function OrderActivity({ detail }: { detail: DisplayedDetail }): ReactNod
       {section === 'photos' && (
         <PhotoGallery photos={detail.photos} source={{ orderId: detail.order.id }} />
       )}
-      {section === 'timeline' && <Timeline events={detail.timeline} />}
+      {section === 'timeline' && <Timeline events={detail.timeline} notes={detail.notes} />}
     </>
   );
 }

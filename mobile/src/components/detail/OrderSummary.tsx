@@ -12,10 +12,13 @@ import { Text } from '@/components/ui/Text';
 import { Plate } from '@/components/vehicles/Plate';
 import { STATION_ICONS } from '@/constants/appearance';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useNow } from '@/hooks/useNow';
 import type { DisplayedOrder } from '@/lib/displayedTypes';
 import { getVehicleName, joinParts } from '@/lib/formatters';
 import { describePause } from '@/lib/orderText';
+
+const MAX_HEADLINE_LENGTH = 100;
 
 export function OrderSummary({ order }: { order: DisplayedOrder }): ReactNode {
   const { t } = useTranslation();
@@ -43,7 +46,9 @@ export function OrderSummary({ order }: { order: DisplayedOrder }): ReactNode {
 
       <Divider />
       <Column gap="xs">
-        <Text variant="bodyStrong">{order.description}</Text>
+        <Text variant={order.description.length > MAX_HEADLINE_LENGTH ? 'body' : 'bodyStrong'}>
+          {order.description}
+        </Text>
         <MetaRow>
           <MetaItem
             icon={STATION_ICONS[station.kind]}
@@ -62,6 +67,7 @@ export function OrderTiles({ order }: { order: DisplayedOrder }): ReactNode {
   const { t } = useTranslation();
   const { formatTime, formatDay, formatDuration } = useFormatters();
   const workedMinutes = Math.floor(getWorkedSeconds(order, useNow()) / 60);
+  const isNarrow = useIsNarrow();
   const { bookedStart, bookedMinutes } = order;
 
   return (
@@ -75,10 +81,10 @@ export function OrderTiles({ order }: { order: DisplayedOrder }): ReactNode {
         <StatTile
           icon="calendar"
           value={formatTime(bookedStart)}
-          label={joinParts(
+          label={[
             formatDay(bookedStart),
             t('common.time.minutes', { minutes: bookedMinutes }),
-          )}
+          ].join(isNarrow ? '\n' : ' · ')}
         />
       ) : (
         <StatTile icon="calendar" value={t('detail.notBooked')} label={t('detail.booking')} />

@@ -6,7 +6,6 @@ import { DividedList } from '@/components/ui/Card';
 import { OptionRow } from '@/components/ui/ListRow';
 import { Column } from '@/components/ui/Stack';
 import { TextField } from '@/components/ui/TextField';
-import { joinParts } from '@/lib/formatters';
 
 interface LocationPickerProps {
   locations: readonly Location[];
@@ -32,6 +31,11 @@ export function LocationPicker({
   const [isTyping, setIsTyping] = useState(false);
   const isFreeText = isTyping || !labels.includes(value);
 
+  function describeLocation(label: string): string | undefined {
+    if (label === currentText) return t('checkOut.current');
+    return label === lastUsedText ? t('checkOut.lastUsed') : undefined;
+  }
+
   function changeLocation(locationText: string, isTyped: boolean): void {
     setIsTyping(isTyped);
     onChange(locationText);
@@ -45,10 +49,7 @@ export function LocationPicker({
             key={label}
             icon="locationOutline"
             title={label}
-            detail={joinParts(
-              label === lastUsedText && t('checkOut.lastUsed'),
-              label === currentText && t('checkOut.current'),
-            )}
+            detail={describeLocation(label)}
             isSelected={!isFreeText && label === value}
             onPress={() => changeLocation(label, false)}
           />

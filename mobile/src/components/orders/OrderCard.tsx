@@ -14,6 +14,7 @@ import { STATION_ICONS } from '@/constants/appearance';
 import { SPACING, TOUCH_TARGET } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import type { RunOrderAction } from '@/hooks/useOrderActions';
 import type { DisplayedOrder } from '@/lib/displayedTypes';
 import { getVehicleName } from '@/lib/formatters';
@@ -43,6 +44,7 @@ export const OrderCard = memo(function OrderCard({ order, onAction }: OrderCardP
   const { t } = useTranslation();
   const formatters = useFormatters();
   const isLargeText = useIsLargeText();
+  const isNarrow = useIsNarrow();
 
   const { vehicle, station } = order;
   const rowAction = ROW_ACTIONS[order.status];
@@ -51,6 +53,11 @@ export const OrderCard = memo(function OrderCard({ order, onAction }: OrderCardP
   const dependencyText = describeDependency(t, formatters, order);
   const pauseText = describePause(t, order);
 
+  const model = (
+    <Text variant="label" color="textSecondary" numberOfLines={1} style={styles.model}>
+      {getVehicleName(vehicle)}
+    </Text>
+  );
   const summary = [
     vehicle.regNo,
     getVehicleName(vehicle),
@@ -72,13 +79,12 @@ export const OrderCard = memo(function OrderCard({ order, onAction }: OrderCardP
         onPress={() => openOrder(order.id)}
         style={styles.row}
       >
-        <Row wrap={isLargeText}>
+        <Row wrap={isNarrow} justify="space-between">
           <Plate regNo={vehicle.regNo} />
-          <Text variant="label" color="textSecondary" numberOfLines={1} style={styles.model}>
-            {getVehicleName(vehicle)}
-          </Text>
+          {!isNarrow && model}
           <StatusBadge status={order.status} />
         </Row>
+        {isNarrow && model}
 
         <Text variant="bodyStrong" numberOfLines={2}>
           {order.description}

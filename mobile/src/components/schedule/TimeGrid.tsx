@@ -5,13 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
 import { RADIUS, SPACING, TOUCH_TARGET } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useNow } from '@/hooks/useNow';
-import { createStyles, useTheme } from '@/hooks/useTheme';
+import { createStyles } from '@/hooks/useTheme';
 import {
   findFreeStep,
   getGridRange,
@@ -22,8 +20,11 @@ import {
 import { WORKDAY_START_HOUR } from '@/lib/stationBookings';
 
 import { BookingBlock } from './BookingBlock';
+import { GridRow } from './GridRow';
 
-const HOUR_LABEL_WIDTH = 72;
+const HOUR_COLUMN_WIDTH = 72;
+/** Fits a registration number. With more overlaps than fit, the grid scrolls sideways. */
+const MIN_COLUMN_WIDTH = 112;
 const ROWS_ABOVE_FOCUS = 2;
 
 interface TimeGridProps {
@@ -35,14 +36,17 @@ interface TimeGridProps {
 export function TimeGrid({ day, bookings, onSelectFreeTime }: TimeGridProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { colors } = useTheme();
   const { formatTime } = useFormatters();
   const { bottom } = useSafeAreaInsets();
+  const scale = Math.max(1, useWindowDimensions().fontScale);
   const now = useNow();
   const scrollView = useRef<ScrollView>(null);
 
-  const rowHeight = TOUCH_TARGET * Math.max(1, useWindowDimensions().fontScale);
+  const rowHeight = TOUCH_TARGET * scale;
   const range = getGridRange(day, bookings, now);
+  const rowStarts = listRowStarts(range);
+  const placedBookings = placeBookings(bookings, range);
+  const columnCount = Math.max(1, ...placedBookings.map((placed) => placed.columnCount));
   const isToday = isSameDay(day, now);
   const getOffset = (time: Date | string): number =>
     (differenceInMinutes(time, range.start) / ROW_MINUTES) * rowHeight;
@@ -59,42 +63,21 @@ export function TimeGrid({ day, bookings, onSelectFreeTime }: TimeGridProps): Re
       onLayout={scrollToFocus}
       contentContainerStyle={[styles.content, { paddingBottom: SPACING.xxl + bottom }]}
     >
-      <View style={styles.grid}>
-        {listRowStarts(range).map((rowStart) => {
-          const freeStart = findFreeStep(rowStart, bookings, now);
-          const isHourStart = rowStart.getMinutes() === 0;
-
-          return (
-            <View key={rowStart.getTime()} style={{ height: rowHeight }}>
-              <View style={[styles.line, isHourStart && styles.hourLine]} />
-              {isHourStart && (
-                <Text
-                  variant="caption"
-                  color="textSecondary"
-                  align="right"
-                  numberOfLines={1}
-                  allowFontScaling={false}
-                  style={styles.hour}
-                >
-                  {formatTime(rowStart)}
-                </Text>
-              )}
-              {freeStart && (
-                <Touchable
-                  aria-label={t('schedule.freeAt', { time: formatTime(freeStart) })}
-                  onPress={() => onSelectFreeTime(freeStart)}
-                  style={styles.freeTime}
-                >
-                  <Icon name="add" size={16} color={colors.outline} />
-                </Touchable>
-              )}
-            </View>
-          );
-        })}
-
-        {placeBookings(bookings, range).map((placed) => (
-          <BookingBlock key={placed.booking.orderId} placed={placed} rowHeight={rowHeight} />
-        ))}
+      <View>
+        {rowStarts
+          .filter((start) => start.getMinutes() === 0)
+          .map((start) => (
+            <Text
+              key={start.getTime()}
+              variant="caption"
+              color="textSecondary"
+              align="right"
+              allowFontScaling={false}
+              style={[styles.hour, { top: getOffset(start) }]}
+            >
+              {formatTime(start)}
+            </Text>
+          ))}
 
         {isToday && (
           <View
@@ -106,41 +89,51 @@ export function TimeGrid({ day, bookings, onSelectFreeTime }: TimeGridProps): Re
             <View style={styles.nowDot} />
           </View>
         )}
+
+        <ScrollView
+          horizontal
+          bounces={false}
+          style={styles.columns}
+          contentContainerStyle={styles.columnsContent}
+        >
+          <View style={[styles.grid, { minWidth: columnCount * MIN_COLUMN_WIDTH * scale }]}>
+            {rowStarts.map((start) => (
+              <GridRow
+                key={start.getTime()}
+                start={start}
+                height={rowHeight}
+                freeStart={findFreeStep(start, bookings, now)}
+                onSelectFreeTime={onSelectFreeTime}
+              />
+            ))}
+            {placedBookings.map((placed) => (
+              <BookingBlock key={placed.booking.orderId} placed={placed} rowHeight={rowHeight} />
+            ))}
+          </View>
+        </ScrollView>
       </View>
     </ScrollView>
   );
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  content: { paddingTop: SPACING.lg, paddingRight: SPACING.lg },
-  grid: { marginLeft: HOUR_LABEL_WIDTH },
-  line: { position: 'absolute', left: 0, right: 0, height: 1, backgroundColor: colors.surface },
-  hourLine: { backgroundColor: colors.border },
-  hour: {
-    position: 'absolute',
-    top: -9,
-    left: -HOUR_LABEL_WIDTH,
-    width: HOUR_LABEL_WIDTH - SPACING.md,
-  },
-  freeTime: {
-    flex: 1,
-    alignItems: 'flex-end',
-    justifyContent: 'center',
-    paddingHorizontal: SPACING.sm,
-  },
+  content: { paddingTop: SPACING.lg },
+  hour: { position: 'absolute', width: HOUR_COLUMN_WIDTH - SPACING.lg, marginTop: -9 },
+  columns: { marginLeft: HOUR_COLUMN_WIDTH },
+  columnsContent: { flexGrow: 1, paddingRight: SPACING.lg },
+  grid: { flexGrow: 1 },
   now: {
     position: 'absolute',
-    left: 0,
+    left: HOUR_COLUMN_WIDTH - SPACING.xs,
     right: 0,
     height: 2,
     backgroundColor: colors.danger,
-    pointerEvents: 'none',
   },
   nowDot: {
     width: 10,
     height: 10,
     marginTop: -4,
-    marginLeft: -6,
+    marginLeft: -SPACING.sm,
     borderRadius: RADIUS.pill,
     backgroundColor: colors.danger,
   },

@@ -1,4 +1,4 @@
-import type { FlowStep, TimelineEvent } from '@prepline/contract';
+import type { FlowStep, Note, TimelineEvent } from '@prepline/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -21,9 +21,11 @@ interface TimelineProps {
   events: readonly TimelineEvent[];
   /** Names the station of each event, for a timeline that spans several orders. */
   flow?: readonly FlowStep[];
+  /** Adds each note's text to its event. */
+  notes?: readonly Note[];
 }
 
-export function Timeline({ events, flow }: TimelineProps): ReactNode {
+export function Timeline({ events, flow, notes }: TimelineProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const formatters = useFormatters();
@@ -36,7 +38,8 @@ export function Timeline({ events, flow }: TimelineProps): ReactNode {
   return (
     <View style={styles.timeline}>
       {allEvents.slice(0, shownCount).map((event, index) => {
-        const { title, detail, icon, tone } = describeEvent(t, formatters, event);
+        const noteText = notes?.find((note) => note.id === event.toValue)?.text;
+        const { title, detail = noteText, icon, tone } = describeEvent(t, formatters, event);
         const stationName = flow?.find((step) => step.id === event.workOrderId)?.station.name;
 
         return (
@@ -47,7 +50,7 @@ export function Timeline({ events, flow }: TimelineProps): ReactNode {
             </Column>
             <Column grow style={styles.text}>
               <Text variant="bodyMedium">{title}</Text>
-              {detail !== undefined && (
+              {!!detail && (
                 <Text variant="small" numberOfLines={4}>
                   {detail}
                 </Text>

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { IconName } from '@/constants/icons';
 import type { Tone } from '@/constants/theme';
@@ -31,14 +31,10 @@ export function MetaItem({ icon, text, tone, lineCount = 1 }: MetaItemProps): Re
 }
 
 export function MetaRow({ children }: { children: ReactNode }): ReactNode {
-  return (
-    <Row wrap style={styles.row}>
-      {children}
-    </Row>
-  );
+  return <View style={styles.row}>{children}</View>;
 }
 
 const styles = StyleSheet.create({
   item: { flexShrink: 1, maxWidth: '100%' },
-  row: { columnGap: 12, rowGap: 3 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 10, rowGap: 4 },
 });

@@ -1,6 +1,6 @@
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -11,6 +11,7 @@ import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { createStyles } from '@/hooks/useTheme';
 
 import { IconButton } from './IconButton';
+import { SheetScrollView } from './SheetScrollView';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
 
@@ -93,13 +94,7 @@ export function SheetFrame({ title, subtitle, onClose, footer, children }: Sheet
           </View>
         </GestureDetector>
 
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          style={styles.scroll}
-          contentContainerStyle={styles.content}
-        >
-          {children}
-        </ScrollView>
+        <SheetScrollView>{children}</SheetScrollView>
         {footer && <View style={styles.footer}>{footer}</View>}
       </Animated.View>
     </KeyboardAvoidingView>
@@ -128,7 +123,5 @@ const useStyles = createStyles(({ colors, isDark }) => ({
     backgroundColor: colors.outline,
   },
   titles: { paddingTop: 11, paddingBottom: SPACING.xs },
-  scroll: { flexGrow: 0 },
-  content: { gap: SPACING.md, paddingHorizontal: SPACING.lg },
   footer: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
 }));

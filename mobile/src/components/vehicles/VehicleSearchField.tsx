@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { VinScanner } from '@/components/camera/VinScanner';
 import { IconButton } from '@/components/ui/IconButton';
 import { TextField } from '@/components/ui/TextField';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 
 interface VehicleSearchFieldProps {
   label: string;
@@ -15,6 +16,7 @@ interface VehicleSearchFieldProps {
 /** Takes part of a registration number or VIN, typed or scanned. */
 export function VehicleSearchField({ label, value, onChange }: VehicleSearchFieldProps): ReactNode {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrow();
   const [isScanning, setIsScanning] = useState(false);
 
   function handleScan(vin: string): void {
@@ -27,7 +29,7 @@ export function VehicleSearchField({ label, value, onChange }: VehicleSearchFiel
       <TextField
         label={label}
         isLabelHidden
-        placeholder={label}
+        placeholder={isNarrow ? t('common.searchShort') : label}
         icon="search"
         value={value}
         onChangeText={onChange}

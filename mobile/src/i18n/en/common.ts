@@ -15,6 +15,7 @@ export const common = {
   tryAgain: 'Try again',
   openSettings: 'Open settings',
   clearFilters: 'Clear filters',
+  searchShort: 'Reg. no. or VIN',
   clearSearch: 'Clear search',
   scanVin: 'Scan VIN',
   choose: 'Choose',

@@ -24,7 +24,7 @@ export const errors = {
     not_linked: 'Account not linked to a dealer',
     forbidden: 'You no longer have access to this. Ask your coordinator.',
     reauthentication_required: 'Enter your current password, or sign in again with a code.',
-    not_found: 'It may have been removed, or it belongs to another dealer.',
+    not_found: 'It may have been removed, or the link is wrong.',
     version_conflict: 'Order was changed by someone else',
     duplicate: 'This already exists.',
     in_use: 'This is still in use.',
