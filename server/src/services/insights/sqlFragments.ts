@@ -41,26 +41,45 @@ export function isFinishedInPeriod(period: InsightPeriod): SQL | undefined {
   );
 }
 
+const dependencyClosedAt = sql`(
+  select dependency.closed_at from ${orders} as dependency where dependency.id = ${orders.dependsOnId}
+)`;
+
 /**
- * A lateral subquery with the `queue_minutes` and `worked_minutes` of the outer query's order.
+ * The status changes of the outer query's order, with the time of its last move to another station.
  * A Start queued offline can be stored after an automatic change that has a later time. Events are
  * therefore read in the order stored, and each begins no later than any that follows it.
+ */
+const statusChanges = sql`(
+  select * from (
+    select
+      ${events.type} as type,
+      ${events.toValue} as status,
+      ${events.insertionIndex} as insertion_index,
+      min(${events.at}) over (order by ${events.insertionIndex} desc) as began_at,
+      max(${events.at}) filter (where ${events.type} = 'station_changed') over () as moved_at
+    from ${events}
+    where ${events.workOrderId} = ${orders.id} and ${events.type} in ('status', 'station_changed')
+  ) as order_events
+  where type = 'status'
+) as status_changes`;
+
+/**
+ * A lateral subquery with the `queue_minutes` and `worked_minutes` of the outer query's order. Time
+ * at an earlier station is left out, and so is time spent `booked` behind an unfinished dependency.
  */
 export const orderDurations = sql`lateral (
   select
     coalesce(sum(minutes) filter (where status in ('bookable', 'booked', 'ready')), 0) as queue_minutes,
     coalesce(sum(minutes) filter (where status = 'in_progress'), 0) as worked_minutes
   from (
-    select
-      status,
-      extract(epoch from lag(began_at) over (order by position desc) - began_at)::float8 / 60 as minutes
+    select status, greatest(0, extract(epoch from ended_at - counted_from)::float8 / 60) as minutes
     from (
       select
-        ${events.toValue} as status,
-        ${events.insertionIndex} as position,
-        min(${events.at}) over (order by ${events.insertionIndex} desc) as began_at
-      from ${events}
-      where ${events.workOrderId} = ${orders.id} and ${events.type} = 'status'
-    ) as status_changes
-  ) as status_intervals
+        status,
+        greatest(began_at, moved_at, case when status = 'booked' then ${dependencyClosedAt} end) as counted_from,
+        lag(began_at) over (order by insertion_index desc) as ended_at
+      from ${statusChanges}
+    ) as status_intervals
+  ) as status_durations
 ) as durations`;

@@ -9,6 +9,7 @@ import {
   type DealerFixture,
 } from '../../../../testing/dealerFixture';
 import { bookOrder, createOrder } from '../../../../testing/orderFixture';
+import { editOrder, insertOrderBefore } from '../../../../testing/orderRequests';
 import { startSuiteServer } from '../../../../testing/suiteServer';
 import { recordWork, runSchedule, setTimeOfDay } from '../../../../testing/workHistory';
 import { promoteDueOrders } from '../../../jobs/promoteDueOrders';
@@ -79,6 +80,34 @@ test('waiting for a dependency is not queue time', async () => {
 
   expect((await getInsights()).stations).toMatchObject([
     { stationName: 'Workshop', queueMinutes: 60, workedMinutes: 60 },
+    { stationName: 'Detailing', queueMinutes: 15, workedMinutes: 45 },
+  ]);
+});
+
+test('a booked order does not queue while it waits for a step inserted before it', async () => {
+  const start = new Date('2026-03-04T09:00:00Z');
+  const repair = await bookOrder(fixture.worker, await createOrder(fixture), start);
+  const wash = await insertOrderBefore(fixture.coordinator, repair, {
+    stationId: fixture.detailing.id,
+  });
+
+  await runSchedule(server, fixture, wash, { '09:00': 'start', '12:00': 'finish' });
+  await runSchedule(server, fixture, repair, { '12:15': 'start', '13:00': 'finish' });
+
+  expect((await getInsights()).stations).toMatchObject([
+    { stationName: 'Detailing', queueMinutes: 60 },
+    { stationName: 'Workshop', queueMinutes: 15 },
+  ]);
+});
+
+test("a station's queue time starts when an order is moved to it", async () => {
+  const order = await createOrder(fixture);
+  setTimeOfDay(server, '11:00');
+  await editOrder(fixture.coordinator, order, { stationId: fixture.detailing.id });
+
+  await runSchedule(server, fixture, order, { '11:15': 'start', '12:00': 'finish' });
+
+  expect((await getInsights()).stations).toMatchObject([
     { stationName: 'Detailing', queueMinutes: 15, workedMinutes: 45 },
   ]);
 });
