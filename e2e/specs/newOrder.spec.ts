@@ -120,7 +120,7 @@ test('a vehicle added from the picker returns to the order with its input kept',
   await fillStep(page, 'Workshop', 'Annual service');
 
   await tapButton(page, /^Vehicle: /);
-  await fillField(page, 'Reg. number or VIN', 'xyz-789');
+  await fillField(page, 'Registration number or VIN', 'xyz-789');
   await expect(page.getByText('No vehicle matches XYZ789')).toBeVisible();
   await tapButton(page, 'New vehicle');
   await tapButton(page, 'Save vehicle');

@@ -46,7 +46,7 @@ test('the search includes finished vehicles', async ({ openApp, dealer }) => {
   await createOrder(dealer, { status: 'done' });
   const page = await openApp(dealer.coordinator, { path });
 
-  await fillField(page, 'Reg. number or VIN', 'c-12');
+  await fillField(page, 'Registration number or VIN', 'c-12');
 
   await expect(page.getByRole('button', { name: /^ABC123, Volvo XC60, Finished/ })).toBeVisible();
 });
@@ -92,4 +92,23 @@ test('a template adds its steps to an existing vehicle', async ({ openApp, deale
 
   await expect(page.getByRole('button', { name: /Workshop.*Bookable/ })).toBeVisible();
   await expect(page.getByRole('button', { name: /Detailing.*Waiting/ })).toBeVisible();
+});
+
+test('scrolling the search results loads the next page', async ({ openApp, dealer }) => {
+  for (let index = 100; index < 135; index++) {
+    await dealer.coordinator.api.send(
+      'POST',
+      '/vehicles',
+      createVehicleInput(dealer, { regNo: `XYZ${index}` }),
+    );
+  }
+  const page = await openApp(dealer.coordinator, { path });
+  await fillField(page, 'Registration number or VIN', 'xyz');
+  await expect(page.getByText('XYZ134')).toBeVisible();
+
+  await expect(async () => {
+    await page.mouse.move(200, 500);
+    await page.mouse.wheel(0, 2_000);
+    await expect(page.getByText('XYZ100')).toBeInViewport({ timeout: 1_000 });
+  }).toPass({ timeout: 30_000 });
 });

@@ -142,7 +142,7 @@ defineScene('new order, no vehicle matches', async ({ openApp }) => {
   const page = await openApp('omar', { path: '/new-order' });
 
   await tapButton(page, /^Vehicle: /);
-  await fillField(page, 'Reg. number or VIN', 'qqq 111');
+  await fillField(page, 'Registration number or VIN', 'qqq 111');
   await expect(page.getByText('No vehicle matches QQQ111')).toBeVisible();
   return page;
 });

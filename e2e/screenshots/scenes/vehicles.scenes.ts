@@ -61,7 +61,7 @@ defineScene('board, one facility', async (context) => {
 defineScene('board, search', async (context) => {
   const page = await openBoard(context);
 
-  await fillField(page, 'Reg. number or VIN', 'yv1');
+  await fillField(page, 'Registration number or VIN', 'yv1');
   await expect(page.getByText('ARN73S')).toBeVisible();
   return page;
 });
@@ -69,7 +69,7 @@ defineScene('board, search', async (context) => {
 defineScene('board, no match', async (context) => {
   const page = await openBoard(context);
 
-  await fillField(page, 'Reg. number or VIN', 'qqq111');
+  await fillField(page, 'Registration number or VIN', 'qqq111');
   await expect(page.getByText('No vehicle matches QQQ111')).toBeVisible();
   return page;
 });

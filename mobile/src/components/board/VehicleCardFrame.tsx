@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import { Badge } from '@/components/ui/Badge';
 import { TouchableCard } from '@/components/ui/Card';
-import { Icon } from '@/components/ui/Icon';
+import { MetaItem } from '@/components/ui/MetaItem';
 import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { Plate } from '@/components/vehicles/Plate';
@@ -69,11 +69,8 @@ export function LocationLine({
         {children}
       </Text>
       {vehicle.locationText !== '' && (
-        <Row gap="xs" style={styles.location}>
-          <Icon name="locationOutline" size={15} />
-          <Text variant="caption" color="textSecondary" numberOfLines={1}>
-            {vehicle.locationText}
-          </Text>
+        <Row style={styles.location}>
+          <MetaItem icon="locationOutline" text={vehicle.locationText} />
         </Row>
       )}
     </Row>
@@ -83,6 +80,6 @@ export function LocationLine({
 const styles = StyleSheet.create({
   card: { gap: 10, marginBottom: SPACING.md },
   identity: { minWidth: 190 },
-  name: { flex: 1 },
+  name: { flex: 1, minWidth: 0 },
   location: { maxWidth: '38%', paddingTop: 1 },
 });

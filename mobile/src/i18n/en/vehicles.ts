@@ -1,5 +1,5 @@
 export const vehicles = {
-  search: 'Reg. number or VIN',
+  search: 'Registration number or VIN',
   searchResults: 'Matches in all facilities, finished cars included',
   facility: 'Facility',
   allFacilities: 'All facilities',

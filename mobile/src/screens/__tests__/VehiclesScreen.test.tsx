@@ -86,7 +86,10 @@ test('the facility filter requests the board of that facility', async () => {
 test('the search finds a vehicle that is not on the board', async () => {
   await renderBoard([], { vehicles: [buildVehicle({ regNo: 'XYZ789' })] });
 
-  await fireEventAsync.changeText(await screen.findByLabelText('Reg. number or VIN'), 'z-78');
+  await fireEventAsync.changeText(
+    await screen.findByLabelText('Registration number or VIN'),
+    'z-78',
+  );
 
   expect(await screen.findByText('XYZ789')).toBeOnTheScreen();
 });
