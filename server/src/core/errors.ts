@@ -53,6 +53,13 @@ export function createFieldError(
   });
 }
 
+export function createInvalidCursorError(): ApiError {
+  return createFieldError('invalid_input', {
+    field: 'cursor',
+    problem: 'must be the nextCursor of an earlier page',
+  });
+}
+
 /** Returns the only row of a query that always produces one, such as `insert … returning`. */
 export function getOnlyRow<Row>(rows: Row[]): Row {
   const [row] = rows;

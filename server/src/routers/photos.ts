@@ -13,7 +13,7 @@ import { rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-import { ApiError } from '../core/errors';
+import { ApiError, createFieldError } from '../core/errors';
 import type { Router } from '../core/router';
 import { createValidationError } from '../core/validation';
 import { reportStorageFailure } from '../services/photos/photoFiles';
@@ -64,11 +64,7 @@ async function receiveUpload(request: FastifyRequest, filePath: string): Promise
   const { fields, hasFile } = await readParts(request, filePath).catch((error) => {
     throw convertMultipartError(request, error);
   });
-  if (!hasFile) {
-    throw new ApiError('invalid_input', 'file: is required', {
-      fieldErrors: { file: 'is required' },
-    });
-  }
+  if (!hasFile) throw createFieldError('invalid_input', { field: 'file', problem: 'is required' });
 
   const result = uploadPhotoSchema.safeParse(fields);
   if (!result.success) throw createValidationError(result.error);

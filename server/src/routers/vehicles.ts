@@ -22,7 +22,7 @@ import { getVehicleDetail } from '../services/vehicles/readVehicle';
 import { searchVehicles } from '../services/vehicles/searchVehicles';
 import { createVehicle, moveVehicle, updateVehicle } from '../services/vehicles/writeVehicles';
 
-const coordinatorOnly = { access: 'coordinator' } as const;
+const coordinatorConfig = { access: 'coordinator' } as const;
 const vehicleWriteSchema = { params: idParamsSchema, response: { 200: vehicleSchema } };
 
 export const vehiclesRouter: Router = async (app) => {
@@ -35,7 +35,7 @@ export const vehiclesRouter: Router = async (app) => {
   app.get(
     '/vehicles/board',
     {
-      config: coordinatorOnly,
+      config: coordinatorConfig,
       schema: { querystring: boardQuerySchema, response: { 200: boardSchema } },
     },
     ({ serviceContext, query }) => getBoard(serviceContext, query),
@@ -43,7 +43,7 @@ export const vehiclesRouter: Router = async (app) => {
 
   app.get(
     '/vehicles/models',
-    { config: coordinatorOnly, schema: { response: { 200: vehicleModelListSchema } } },
+    { config: coordinatorConfig, schema: { response: { 200: vehicleModelListSchema } } },
     ({ serviceContext }) => listModels(serviceContext),
   );
 
@@ -56,7 +56,7 @@ export const vehiclesRouter: Router = async (app) => {
   app.post(
     '/vehicles',
     {
-      config: coordinatorOnly,
+      config: coordinatorConfig,
       schema: { body: createVehicleSchema, response: { 200: vehicleSchema } },
     },
     ({ serviceContext, body }) => createVehicle(serviceContext, body),
@@ -64,7 +64,7 @@ export const vehiclesRouter: Router = async (app) => {
 
   app.patch(
     '/vehicles/:id',
-    { config: coordinatorOnly, schema: { ...vehicleWriteSchema, body: updateVehicleSchema } },
+    { config: coordinatorConfig, schema: { ...vehicleWriteSchema, body: updateVehicleSchema } },
     ({ serviceContext, params, body }) => updateVehicle(serviceContext, params.id, body),
   );
 
@@ -76,13 +76,13 @@ export const vehiclesRouter: Router = async (app) => {
 
   app.post(
     '/vehicles/:id/preparations',
-    { config: coordinatorOnly, schema: { ...vehicleWriteSchema, body: startPreparationSchema } },
+    { config: coordinatorConfig, schema: { ...vehicleWriteSchema, body: startPreparationSchema } },
     ({ serviceContext, params, body }) => startPreparation(serviceContext, params.id, body),
   );
 
   app.post(
     '/vehicles/:id/apply-template',
-    { config: coordinatorOnly, schema: { ...vehicleWriteSchema, body: applyTemplateSchema } },
+    { config: coordinatorConfig, schema: { ...vehicleWriteSchema, body: applyTemplateSchema } },
     ({ serviceContext, params, body }) => applyTemplate(serviceContext, params.id, body),
   );
 };

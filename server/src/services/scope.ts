@@ -35,7 +35,7 @@ export async function getActiveFacility(
 }
 
 /** Unlike `getActiveFacility`, accepts an archived facility, which still has a history to filter. */
-export async function checkFacilityFilter(
+export async function assertFacilityFilter(
   database: Database,
   dealerId: string,
   facilityId: string | undefined,

@@ -3,7 +3,7 @@ import type { InsightsQuery } from '@prepline/contract';
 import { eachWeekOfInterval, subDays } from 'date-fns';
 
 import type { RequestContext } from '../../core/context';
-import { checkFacilityFilter } from '../scope';
+import { assertFacilityFilter } from '../scope';
 
 const MONDAY = 1;
 
@@ -24,7 +24,7 @@ export async function getPeriod(
   query: InsightsQuery,
 ): Promise<InsightPeriod> {
   const { facilityId } = query;
-  await checkFacilityFilter(database, user.dealerId, facilityId);
+  await assertFacilityFilter(database, user.dealerId, facilityId);
 
   const end = clock.getTime();
   return { dealerId: user.dealerId, facilityId, start: getPeriodStart(end, query), end };

@@ -34,8 +34,9 @@ export async function writePhotoFiles(
   const fileNames = getPhotoFileNames(fileKey);
 
   try {
-    for (const size of PHOTO_SIZES)
+    for (const size of PHOTO_SIZES) {
       await context.photoStore.writeFile(fileNames[size], photo[size]);
+    }
     return fileKey;
   } catch (error) {
     await deletePhotoFiles(context, fileKey);

@@ -3,7 +3,7 @@ import { and, eq } from 'drizzle-orm';
 
 import type { SessionUser } from '../../core/context';
 import type { Database } from '../../core/database';
-import { ApiError, createNotFoundError } from '../../core/errors';
+import { ApiError, createFieldError, createNotFoundError } from '../../core/errors';
 import { notes } from '../../models/notes';
 import { photos } from '../../models/photos';
 import { users } from '../../models/users';
@@ -21,9 +21,7 @@ export interface PhotoTarget {
 }
 
 function createMismatchError(field: keyof UploadPhotoInput, problem: string): ApiError {
-  return new ApiError('invalid_input', `${field}: ${problem}`, {
-    fieldErrors: { [field]: problem },
-  });
+  return createFieldError('invalid_input', { field, problem });
 }
 
 /** Resolves to true for a retry. Rejects when the ID belongs to a different photo. */

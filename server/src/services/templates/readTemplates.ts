@@ -1,34 +1,47 @@
 import type { FlowTemplate, TemplateStep } from '@prepline/contract';
-import { and, eq, sql, type SQL } from 'drizzle-orm';
+import { and, eq, type SQL } from 'drizzle-orm';
 
 import type { Database } from '../../core/database';
 import { createNotFoundError } from '../../core/errors';
+import { buildJsonArray, buildJsonObject, buildSubquery } from '../../core/sqlJson';
 import { stations } from '../../models/facilities';
 import { flowTemplates, templateSteps } from '../../models/templates';
+import { compareNames } from '../nameOrder';
 
-export function listTemplates(
+const stepJson = buildJsonObject<TemplateStep>({
+  stationId: templateSteps.stationId,
+  stationName: buildSubquery(stations.name, {
+    from: stations,
+    where: eq(stations.id, templateSteps.stationId),
+  }),
+  description: templateSteps.description,
+  expectedMinutes: templateSteps.expectedMinutes,
+  checklist: templateSteps.checklist,
+});
+
+const templateJson = buildJsonObject<FlowTemplate>({
+  id: flowTemplates.id,
+  name: flowTemplates.name,
+  steps: buildJsonArray(stepJson, {
+    from: templateSteps,
+    where: eq(templateSteps.templateId, flowTemplates.id),
+    orderBy: [templateSteps.sequence],
+  }),
+});
+
+export async function listTemplates(
   database: Database,
   dealerId: string,
-  condition?: SQL,
+  filter?: SQL,
 ): Promise<FlowTemplate[]> {
-  return database
-    .select({
-      id: flowTemplates.id,
-      name: flowTemplates.name,
-      steps: sql<TemplateStep[]>`json_agg(json_build_object(
-        'stationId', ${templateSteps.stationId},
-        'stationName', ${stations.name},
-        'description', ${templateSteps.description},
-        'expectedMinutes', ${templateSteps.expectedMinutes},
-        'checklist', ${templateSteps.checklist}
-      ) order by ${templateSteps.sequence})`,
-    })
+  const rows = await database
+    .select({ template: templateJson })
     .from(flowTemplates)
-    .innerJoin(templateSteps, eq(templateSteps.templateId, flowTemplates.id))
-    .innerJoin(stations, eq(stations.id, templateSteps.stationId))
-    .where(and(eq(flowTemplates.dealerId, dealerId), condition))
-    .groupBy(flowTemplates.id)
-    .orderBy(sql`lower(${flowTemplates.name})`);
+    .where(and(eq(flowTemplates.dealerId, dealerId), filter));
+
+  return rows
+    .map(({ template }) => template)
+    .sort((first, second) => compareNames(first.name, second.name));
 }
 
 export async function getTemplate(

@@ -8,7 +8,7 @@ import { stations } from '../../models/facilities';
 import { orders } from '../../models/orders';
 import { preparations, vehicles } from '../../models/vehicles';
 import { flowStepJson, preparationJson, vehicleJson } from '../orders/orderJson';
-import { checkFacilityFilter } from '../scope';
+import { assertFacilityFilter } from '../scope';
 import { createBoardEntry, getUrgencyRank } from './boardEntry';
 
 const preparationSteps = buildJsonArray(flowStepJson, {
@@ -30,7 +30,7 @@ export async function getBoard(
   { database, user, clock }: RequestContext,
   { facilityId }: BoardQuery,
 ): Promise<Board> {
-  await checkFacilityFilter(database, user.dealerId, facilityId);
+  await assertFacilityFilter(database, user.dealerId, facilityId);
 
   const rows = await database
     .select({ vehicle: vehicleJson, preparation: preparationJson, steps: preparationSteps })

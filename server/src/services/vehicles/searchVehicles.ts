@@ -9,11 +9,11 @@ import { and, desc, eq, inArray, isNotNull, isNull, like, or, sql, type SQL } fr
 import * as z from 'zod';
 
 import type { RequestContext, SessionUser } from '../../core/context';
-import { ApiError } from '../../core/errors';
+import { createInvalidCursorError } from '../../core/errors';
 import { orders } from '../../models/orders';
 import { preparations, vehicles } from '../../models/vehicles';
 import { preparationJson, vehicleJson } from '../orders/orderJson';
-import { checkFacilityFilter } from '../scope';
+import { assertFacilityFilter } from '../scope';
 
 export const VEHICLE_PAGE_SIZE = 30;
 
@@ -40,7 +40,7 @@ function formatCursor({ id, startedAt, finishedAt }: Preparation): string {
 
 function isAfterCursor(cursor: string): SQL {
   const { data } = cursorPartsSchema.safeParse(cursor.split('_'));
-  if (!data) throw new ApiError('invalid_input', 'cursor must be the nextCursor of a response');
+  if (!data) throw createInvalidCursorError();
 
   const [time, id] = data;
   return sql`(${recency}, ${preparations.id}) < (${new Date(time)}, ${id})`;
@@ -63,7 +63,7 @@ export async function searchVehicles(
   { database, user }: RequestContext,
   { search, facilityId, state, cursor }: VehicleSearchQuery,
 ): Promise<VehiclePage> {
-  await checkFacilityFilter(database, user.dealerId, facilityId);
+  await assertFacilityFilter(database, user.dealerId, facilityId);
 
   const rows = await database
     .select({ vehicle: vehicleJson, preparation: preparationJson })

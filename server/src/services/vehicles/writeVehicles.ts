@@ -7,7 +7,7 @@ import type {
 import { and, eq } from 'drizzle-orm';
 
 import type { RequestContext } from '../../core/context';
-import { ApiError, getOnlyRow } from '../../core/errors';
+import { createFieldError, getOnlyRow } from '../../core/errors';
 import { preparations, vehicles } from '../../models/vehicles';
 import { runUserWrite, type DealerWrite } from '../dealerWrite';
 import { recordEvent } from '../events';
@@ -27,15 +27,17 @@ function describeFacts(facts: VehicleFacts): string {
 }
 
 // The revision lock serializes a dealer's writes, so no other write can take the number meanwhile.
-async function checkRegNoUnused(write: DealerWrite, regNo: string): Promise<void> {
+async function assertRegNoUnused(write: DealerWrite, regNo: string): Promise<void> {
   const [existing] = await write.database
     .select({ id: vehicles.id })
     .from(vehicles)
     .where(and(eq(vehicles.dealerId, write.dealerId), eq(vehicles.regNo, regNo)));
 
   if (existing) {
-    throw new ApiError('duplicate', `A vehicle with regNo ${regNo} already exists`, {
-      fieldErrors: { regNo: 'must be unique within the dealer' },
+    throw createFieldError('duplicate', {
+      field: 'regNo',
+      value: regNo,
+      problem: 'must be unique within the dealer',
       details: { vehicleId: existing.id },
     });
   }
@@ -48,7 +50,7 @@ export function createVehicle(
   return runUserWrite(context, async (write) => {
     const { database, dealerId, now } = write;
     await getActiveFacility(database, dealerId, facts.facilityId);
-    await checkRegNoUnused(write, facts.regNo);
+    await assertRegNoUnused(write, facts.regNo);
 
     const values = { ...facts, vin: facts.vin || null, dealerId, updatedAt: now };
     const vehicle = getOnlyRow(await database.insert(vehicles).values(values).returning());
@@ -68,7 +70,7 @@ async function changeFacts(
   const facts: VehicleFacts = { regNo, vin: vin || null, make, model };
 
   if (FACT_NAMES.every((name) => facts[name] === vehicle[name])) return;
-  if (regNo !== vehicle.regNo) await checkRegNoUnused(write, regNo);
+  if (regNo !== vehicle.regNo) await assertRegNoUnused(write, regNo);
 
   await write.database
     .update(vehicles)

@@ -31,6 +31,17 @@ test('a template lists its steps in order, with their stations', async () => {
   ]);
 });
 
+test('templates are listed in natural order', async () => {
+  const fixture = await createDealerFixture(server);
+
+  for (const name of ['Level 10', 'Level 2']) {
+    const input = { ...createTemplateInput(fixture), name };
+    await fixture.coordinator.api.send('POST', '/admin/templates', input);
+  }
+
+  expect(await listTemplates(fixture)).toMatchObject([{ name: 'Level 2' }, { name: 'Level 10' }]);
+});
+
 test('a name is unique whatever its case', async () => {
   const fixture = await createDealerFixture(server);
   await createTemplate(fixture);
