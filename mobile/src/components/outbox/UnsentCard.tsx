@@ -44,13 +44,8 @@ export function UnsentCard({ item }: { item: UnsentItem }): ReactNode {
 
   return (
     <Card>
-      <Row wrap>
+      <Row wrap justify="space-between">
         <Plate regNo={item.regNo} />
-        <Column grow>
-          <Text variant="label" color="textSecondary" numberOfLines={1}>
-            {item.description}
-          </Text>
-        </Column>
         <DeliveryBadge state={item.state} />
       </Row>
 
@@ -58,6 +53,9 @@ export function UnsentCard({ item }: { item: UnsentItem }): ReactNode {
         <ChangePicture item={item} />
         <Column grow>
           <Text variant="bodyStrong">{change}</Text>
+          <Text variant="small" color="textSecondary" numberOfLines={1}>
+            {item.description}
+          </Text>
           <Text variant="caption" color="textSecondary">
             {formatDayTime(item.occurredAt)}
           </Text>
