@@ -209,6 +209,15 @@ describe('a failed item', () => {
     await expect.poll(() => phone.getUnsentItems()).toEqual([]);
   });
 
+  test('is included in a flush right after a reconnect', async () => {
+    const { phone } = await startWithFailedNote();
+    phone.setConnected(true);
+
+    await phone.services.outbox.flush();
+
+    expect(phone.getUnsentItems()).toEqual([]);
+  });
+
   test('starts again on launch', async () => {
     const { phone } = await startWithFailedNote();
 

@@ -74,8 +74,13 @@ export function createOutbox(options: OutboxSenderOptions): OutboxController {
 
   return {
     getItems,
-    flush: sender.flush,
     waitUntilIdle: sender.waitUntilIdle,
+
+    async flush() {
+      // Includes the items that are being queued or restarted at the time of the call.
+      await options.outboxStorage.waitUntilIdle();
+      await sender.flush();
+    },
 
     async enqueueItems(buildItems) {
       await runExclusively((writer) => writer.addItems(buildItems(getItems())));
