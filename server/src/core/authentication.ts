@@ -30,7 +30,8 @@ const getSessionUserQuery = defineQuery((database) =>
       sessionId: sessions.id,
       dealerId: users.dealerId,
       role: users.role,
-      visibilityRevision: users.visibilityRevision,
+      fullSyncRevision:
+        sql`greatest(${users.visibilityRevision}, ${dealers.renameRevision})`.mapWith(Number),
       dealerRevision: dealers.revision,
       stationIds: sql<
         string[]

@@ -29,7 +29,8 @@ export interface ServerContext extends ServerAdapters {
 export interface SessionUser extends Actor {
   sessionId: string;
   dealerId: string;
-  visibilityRevision: number;
+  /** A cursor below this revision misses a visibility change or a rename, and gets a full sync. */
+  fullSyncRevision: number;
   /** The dealer's revision when the request was authenticated, before any other row was read. */
   dealerRevision: number;
 }

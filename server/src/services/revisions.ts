@@ -24,7 +24,7 @@ export async function markVehicleChanged(write: DealerWrite, vehicleId: string):
   for (const { stationId } of rows) write.audience.stationIds.add(stationId);
 }
 
-/** Puts every listed order into the next sync, after a change to a name that any of them may show. */
+/** Makes every member's next sync a full one, after a change to a name that any order may show. */
 export async function markListedOrdersChanged(write: DealerWrite): Promise<void> {
   await write.database
     .update(dealers)
