@@ -20,9 +20,10 @@ import type { Router } from '../core/router';
 import { compileUncheckedSerializer } from '../core/serialization';
 import { bookOrder, startOrderNow } from '../services/orders/booking';
 import { completeChecklistItem } from '../services/orders/checklist';
+import { checkOutOrder } from '../services/orders/checkOut';
 import { createOrder } from '../services/orders/createOrder';
 import { editOrder, insertOrderBefore } from '../services/orders/editFlow';
-import { changeOrderStatus, checkOutOrder, setPauseReason } from '../services/orders/orderActions';
+import { changeOrderStatus, setPauseReason } from '../services/orders/orderActions';
 import { getOrderDetail } from '../services/orders/orderDetail';
 import { syncOrders } from '../services/orders/orderSync';
 

@@ -3,7 +3,6 @@ import {
   isActionPermitted,
   isOpenStatus,
   type ChangeStatusInput,
-  type CheckOutInput,
   type DeviceTimes,
   type Order,
   type OrderAction,
@@ -16,13 +15,10 @@ import type { RequestContext, SessionUser } from '../../core/context';
 import { defineQuery } from '../../core/database';
 import { ApiError, getOnlyRow } from '../../core/errors';
 import { events } from '../../models/events';
-import { facilities, stations } from '../../models/facilities';
 import type { DealerWrite } from '../dealerWrite';
 import { resolveOccurredAt } from '../deviceTime';
 import { recordEvent } from '../events';
 import { updatePreparationFinish } from '../preparationState';
-import { getReadableVehicle } from '../scope';
-import { changeVehicleLocation } from '../vehicles/location';
 import { releaseDependents } from './dependencies';
 import { updateOrder, type OrderRow, type WritableOrder } from './orderRows';
 import { assertVersion, getNextVersion, runOrderWrite } from './orderWrite';
@@ -97,37 +93,6 @@ export function changeOrderStatus(
       await releaseDependents(write, updatedOrder);
       await updatePreparationFinish(write, order.preparationId);
     }
-  });
-}
-
-export function checkOutOrder(
-  context: RequestContext,
-  orderId: string,
-  { locationText, version }: CheckOutInput,
-): Promise<Order> {
-  return runOrderWrite(context, orderId, async (write, order) => {
-    const status = validateAction(context.user, order, { action: 'check_out', version });
-
-    await applyStatusChange(write, order, {
-      status,
-      at: write.now,
-      authorId: write.authorId,
-      changes: getNextVersion(write, order),
-    });
-
-    const facility = getOnlyRow(
-      await write.database
-        .update(stations)
-        .set({ lastLocationText: locationText })
-        .from(facilities)
-        .where(and(eq(stations.id, order.stationId), eq(facilities.id, stations.facilityId)))
-        .returning({ id: facilities.id, archivedAt: facilities.archivedAt }),
-    );
-    const vehicle = await getReadableVehicle(write.database, context.user, order.vehicleId);
-
-    // A finished order does not block archiving its station and then the facility.
-    const facilityId = facility.archivedAt === null ? facility.id : vehicle.facilityId;
-    await changeVehicleLocation(write, vehicle, { facilityId, locationText, workOrderId: orderId });
   });
 }
 

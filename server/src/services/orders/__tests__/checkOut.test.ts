@@ -18,6 +18,13 @@ beforeEach(async () => {
   fixture = await createDealerFixture(server);
 });
 
+async function getLastLocationText(stationId: string): Promise<string | null | undefined> {
+  const { facilities } = await fixture.worker.api.send<FacilityList>('GET', '/facilities');
+  const stations = facilities.flatMap((facility) => facility.stations);
+
+  return stations.find(({ id }) => id === stationId)?.lastLocationText;
+}
+
 test("a check-out moves the vehicle on other stations' orders too", async () => {
   const order = await createOrder(fixture, { status: 'done' });
   await createOrder(fixture, { stationId: fixture.detailing.id });
@@ -49,10 +56,7 @@ test('a check-out that keeps the location logs no location event', async () => {
 test("a check-out is remembered as the station's last location", async () => {
   await checkOutOrder(fixture.worker, await createOrder(fixture, { status: 'done' }), 'Lot B');
 
-  const { facilities } = await fixture.worker.api.send<FacilityList>('GET', '/facilities');
-
-  const workshop = facilities[0]?.stations.find(({ id }) => id === fixture.workshop.id);
-  expect(workshop?.lastLocationText).toBe('Lot B');
+  expect(await getLastLocationText(fixture.workshop.id)).toBe('Lot B');
 });
 
 describe('at a station of another facility', () => {
@@ -66,6 +70,32 @@ describe('at a station of another facility', () => {
     const order = await finishOrderAtSouthSite();
 
     const { vehicle } = await checkOutOrder(fixture.coordinator, order, 'Yard');
+
+    expect(vehicle.facilityId).toBe(order.facilityId);
+  });
+
+  test("a check-out that keeps the location keeps the vehicle's facility", async () => {
+    const order = await finishOrderAtSouthSite();
+
+    const { vehicle } = await checkOutOrder(fixture.coordinator, order, 'Lot A');
+
+    expect(vehicle.facilityId).toBe(fixture.facility.id);
+  });
+
+  test("a kept location does not become the station's last location", async () => {
+    const order = await finishOrderAtSouthSite();
+
+    await checkOutOrder(fixture.coordinator, order, 'Lot A');
+
+    expect(await getLastLocationText(order.stationId)).toBeNull();
+  });
+
+  test("a check-out to that facility's location of the same name moves the vehicle", async () => {
+    const order = await finishOrderAtSouthSite();
+    const location = { facilityId: order.facilityId, label: 'Lot A' };
+    await fixture.coordinator.api.send('POST', '/admin/locations', location);
+
+    const { vehicle } = await checkOutOrder(fixture.coordinator, order, 'Lot A');
 
     expect(vehicle.facilityId).toBe(order.facilityId);
   });
