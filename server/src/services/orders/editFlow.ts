@@ -6,7 +6,7 @@ import {
   type InsertOrderInput,
   type Order,
 } from '@prepline/contract';
-import { and, eq, gte, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 
 import type { RequestContext } from '../../core/context';
 import { ApiError } from '../../core/errors';
@@ -167,10 +167,11 @@ export function insertOrderBefore(
     assertEditable(order, version);
 
     const { vehicleId, preparationId, sequence, dependsOnId } = order;
+    const isAtOrAfterOrder = sql`(${orders.sequence}, ${orders.createdAt}, ${orders.id}) >= (${sequence}, ${order.createdAt}, ${orderId})`;
     await write.database
       .update(orders)
       .set({ sequence: sql`${orders.sequence} + 1` })
-      .where(and(eq(orders.preparationId, preparationId), gte(orders.sequence, sequence)));
+      .where(and(eq(orders.preparationId, preparationId), isAtOrAfterOrder));
     const newOrder = await insertOrder(write, { ...step, vehicleId, sequence, dependsOnId });
 
     await saveEdit(write, order, await editDependency(write, order, newOrder), newOrder);

@@ -131,6 +131,18 @@ describe('inserting a step before an order', () => {
     ]);
   });
 
+  test('lists it after a dependency that has the same sequence as the order', async () => {
+    const first = await createOrder(fixture, { sequence: 1 });
+    server.clock.advanceTime({ minutes: 1 });
+    const second = await createOrder(fixture, { sequence: 1, dependsOnId: first.id });
+    server.clock.advanceTime({ minutes: 1 });
+
+    const newOrder = await insertOrderBefore(fixture.coordinator, second);
+
+    const { flow } = await getOrderDetail(fixture.coordinator, first);
+    expect(flow.map(({ id }) => id)).toEqual([first.id, newOrder.id, second.id]);
+  });
+
   test('makes a bookable order wait, with a new version', async () => {
     const order = await createOrder(fixture);
 
