@@ -3,7 +3,7 @@ import { and, count, desc, eq, inArray, lt, not, sql } from 'drizzle-orm';
 
 import type { RequestContext } from '../../core/context';
 import { defineQuery } from '../../core/database';
-import { ApiError, createNotFoundError, getOnlyRow } from '../../core/errors';
+import { createInvalidCursorError, createNotFoundError, getOnlyRow } from '../../core/errors';
 import { notices } from '../../models/notices';
 import { parseCounterCursor } from '../counterCursor';
 
@@ -34,11 +34,7 @@ export async function listNotices(
   cursor: string | undefined,
 ): Promise<NoticePage> {
   const beforeIndex = cursor === undefined ? Number.MAX_SAFE_INTEGER : parseCounterCursor(cursor);
-  if (beforeIndex === null) {
-    throw new ApiError('invalid_input', 'cursor must be the nextCursor of an earlier page', {
-      fieldErrors: { cursor: 'is not a valid cursor' },
-    });
-  }
+  if (beforeIndex === null) throw createInvalidCursorError();
 
   const rows = await getPageQuery(database).execute({ userId: user.id, beforeIndex });
   const { unreadCount } = getOnlyRow(

@@ -12,7 +12,7 @@ import { users } from '../../models/users';
 export const PUSH_BATCH_SIZE = 100;
 /** Longer than a `PushSender` may take. After it, a crashed server's pushes are due again. */
 export const PUSH_LEASE_SECONDS = 30;
-export const PUSH_LIFETIME_HOURS = 24;
+const PUSH_LIFETIME_HOURS = 24;
 
 export type PendingPushRow = typeof pendingPushes.$inferSelect;
 

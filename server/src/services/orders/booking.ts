@@ -13,7 +13,7 @@ import {
 } from '@prepline/contract';
 
 import type { RequestContext } from '../../core/context';
-import { ApiError } from '../../core/errors';
+import { createFieldError } from '../../core/errors';
 import type { DealerWrite } from '../dealerWrite';
 import { recordEvent } from '../events';
 import { validateAction } from './orderActions';
@@ -67,8 +67,10 @@ export function bookOrder(
     const slot = { start: new Date(bookedStart), minutes: bookedMinutes };
 
     if (isStartInPast(slot.start, write.now, ALLOWED_CLOCK_SKEW_SECONDS)) {
-      throw new ApiError('time_in_past', `bookedStart ${bookedStart} is in the past`, {
-        fieldErrors: { bookedStart: 'must not be in the past' },
+      throw createFieldError('time_in_past', {
+        field: 'bookedStart',
+        value: bookedStart,
+        problem: 'must not be in the past',
       });
     }
 

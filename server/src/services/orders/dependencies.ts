@@ -1,7 +1,7 @@
 import { isBlockedByDependency } from '@prepline/contract';
 import { eq } from 'drizzle-orm';
 
-import { ApiError, getOnlyRow } from '../../core/errors';
+import { createFieldError, getOnlyRow } from '../../core/errors';
 import { stations } from '../../models/facilities';
 import type { DealerWrite } from '../dealerWrite';
 import { recordEvent } from '../events';
@@ -28,8 +28,10 @@ export async function resolveDependency(
 
   const { vehicleId } = await getDealerOrder(write.database, write.dealerId, dependsOnId);
   if (vehicleId !== order.vehicleId) {
-    throw new ApiError('invalid_input', `dependsOnId ${dependsOnId} belongs to another vehicle`, {
-      fieldErrors: { dependsOnId: 'must be an order of the same vehicle' },
+    throw createFieldError('invalid_input', {
+      field: 'dependsOnId',
+      value: dependsOnId,
+      problem: 'must be an order of the same vehicle',
     });
   }
 
@@ -38,8 +40,10 @@ export async function resolveDependency(
     dependsOnId,
   );
   if (chain.some(({ id }) => id === order.id)) {
-    throw new ApiError('invalid_input', `dependsOnId ${dependsOnId} would create a cycle`, {
-      fieldErrors: { dependsOnId: 'must not depend on this order' },
+    throw createFieldError('invalid_input', {
+      field: 'dependsOnId',
+      value: dependsOnId,
+      problem: 'must not depend on this order',
       details: { reason: 'dependency_cycle' },
     });
   }

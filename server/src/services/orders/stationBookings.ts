@@ -10,7 +10,7 @@ import { and, eq, gt, lt, ne, sql } from 'drizzle-orm';
 
 import type { RequestContext } from '../../core/context';
 import { defineQuery } from '../../core/database';
-import { ApiError } from '../../core/errors';
+import { ApiError, createFieldError } from '../../core/errors';
 import { buildJsonObject, buildSubquery } from '../../core/sqlJson';
 import { orders } from '../../models/orders';
 import { vehicles } from '../../models/vehicles';
@@ -63,9 +63,10 @@ export async function listStationBookings(
   const from = new Date(range.from);
   const to = new Date(range.to);
   if (to < from || differenceInDays(to, from) > MAX_RANGE_DAYS) {
-    const problem = `must be 0 to ${MAX_RANGE_DAYS} days after from`;
-    throw new ApiError('invalid_input', `to ${problem}; received ${range.from} to ${range.to}`, {
-      fieldErrors: { to: problem },
+    throw createFieldError('invalid_input', {
+      field: 'to',
+      value: range.to,
+      problem: `must be 0 to ${MAX_RANGE_DAYS} days after from`,
     });
   }
 
