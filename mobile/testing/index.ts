@@ -6,3 +6,4 @@ export * from './interactions';
 export { deviceState, type MockImage } from './mocks/deviceState';
 export { CAMERA_IMAGE } from './mocks/expoCamera';
 export * from './renderApp';
+export * from './textSize';

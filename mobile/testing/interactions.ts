@@ -6,3 +6,8 @@ export async function pressButton(name: string | RegExp): Promise<void> {
 
   await act(async () => void fireEvent.press(button));
 }
+
+/** Stops the timers, so that what follows happens as quickly as the second tap of a double tap. */
+export function freezeTimers(): void {
+  jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick', 'queueMicrotask'] });
+}

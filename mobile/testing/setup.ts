@@ -7,6 +7,7 @@ import { AppState, Linking } from 'react-native';
 
 import { addDeviceListener, deviceState, resetDeviceState } from './mocks/deviceState';
 import { MockWebSocket, MockXMLHttpRequest } from './mocks/networking';
+import { setFontScale } from './textSize';
 
 jest.mock('@react-native-async-storage/async-storage', () => require('./mocks/asyncStorage'));
 jest.mock('@react-native-community/datetimepicker', () => require('./mocks/dateTimePicker'));
@@ -79,8 +80,11 @@ configure({ asyncUtilTimeout: 45_000 });
 beforeEach(() => {
   jest.clearAllMocks();
   resetDeviceState();
+  setFontScale(1);
 
   AppState.currentState = 'active';
   jest.mocked(AppState.addEventListener).mockImplementation(addDeviceListener);
   jest.mocked(Linking.getInitialURL).mockImplementation(async () => deviceState.launchUrl);
 });
+
+afterEach(() => jest.useRealTimers());
