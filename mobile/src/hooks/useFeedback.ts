@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { ConfirmationOptions } from '@/lib/confirmation';
 import { getErrorMessage } from '@/lib/errorMessages';
-import { RequestError } from '@/lib/requestError';
+import { hasErrorCode, RequestError } from '@/lib/requestError';
 
 import { useAppServices } from './useAppServices';
 import { useOverlayStore } from './useOverlayStore';
@@ -28,6 +28,9 @@ export function useFeedback(): Feedback {
         setToast({ message, isError: false });
       },
       showError(error) {
+        // Sign-out aborts requests, and their failure is not the next user's concern.
+        if (hasErrorCode(error, 'session_ended')) return;
+
         if (error instanceof Error && !(error instanceof RequestError))
           crashReporter.recordError(error);
         haptics.notifyError();

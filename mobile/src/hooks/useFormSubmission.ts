@@ -1,7 +1,7 @@
-import { useState } from 'react';
 import type { FieldPath, FieldValues, UseFormReturn } from 'react-hook-form';
 
 import { useAsyncPress } from './useAsyncPress';
+import { useSaveError } from './useSaveError';
 
 export interface FieldFailure<Input extends FieldValues> {
   name: FieldPath<Input>;
@@ -21,11 +21,11 @@ export function useFormSubmission<Input extends FieldValues, Output>(
   saveValues: (values: Output) => unknown,
   getFieldFailure?: (error: unknown) => FieldFailure<Input> | null,
 ): FormSubmission {
-  const [error, setError] = useState<unknown>(null);
+  const { error, reportError, clearError } = useSaveError();
 
   const { isPending, handlePress } = useAsyncPress(
     form.handleSubmit(async (values) => {
-      setError(null);
+      clearError();
 
       try {
         await saveValues(values);
@@ -33,7 +33,7 @@ export function useFormSubmission<Input extends FieldValues, Output>(
         const field = getFieldFailure?.(failure);
 
         if (field) form.setError(field.name, { message: field.message }, { shouldFocus: true });
-        else setError(failure);
+        else reportError(failure);
       }
     }),
   );

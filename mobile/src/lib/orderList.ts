@@ -61,6 +61,11 @@ export function sortOrdersByGroup<Row extends Order>(orders: readonly Row[]): Ro
     .map(({ order }) => order);
 }
 
+/** A closed order leaves the list after the retention period, also while the phone is offline. */
+export function isListed(order: Order, now: Date): boolean {
+  return order.closedAt === null || new Date(order.closedAt) >= getRetentionStart(now);
+}
+
 function filterOrders<Row extends Order>(
   orders: readonly Row[],
   filters: OrderFilters,
@@ -68,12 +73,10 @@ function filterOrders<Row extends Order>(
 ): Row[] {
   const { facilityId, stationId, status } = filters;
   const search = normalizeIdentifier(filters.search);
-  // Times in ISO 8601 UTC compare correctly as strings.
-  const retentionStart = getRetentionStart(now).toISOString();
 
   return orders.filter(
     (order) =>
-      (order.closedAt === null || order.closedAt >= retentionStart) &&
+      isListed(order, now) &&
       (facilityId === null || order.facilityId === facilityId) &&
       (stationId === null || order.stationId === stationId) &&
       (status === null || order.status === status) &&

@@ -1,3 +1,4 @@
+import type { OrderAction } from '@prepline/contract';
 import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -19,11 +20,12 @@ import { ScreenHeader } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { SkeletonList } from '@/components/ui/Skeleton';
+import { useFeedback } from '@/hooks/useFeedback';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useOrderActions } from '@/hooks/useOrderActions';
 import { useOrderDetail } from '@/hooks/useOrderDetail';
 import { useShownOrder } from '@/hooks/useShownOrder';
-import type { DisplayedDetail } from '@/lib/displayedTypes';
+import type { DisplayedDetail, DisplayedOrder } from '@/lib/displayedTypes';
 import { describeDependency } from '@/lib/orderText';
 
 export function OrderDetailScreen(): ReactNode {
@@ -62,12 +64,21 @@ function OrderDetailContent({
   const { t } = useTranslation();
   const formatters = useFormatters();
   const isFocused = useIsFocused();
+  const { showError } = useFeedback();
   const { runAction, isActing, checkOutOrderId, closeCheckOut } = useOrderActions('detail');
 
   const { isReadOnly, isPartial } = detail;
   const canPressActions = isFocused && !isReadOnly && !isActing && checkOutOrderId === null;
   const { order, isStale, showLatest } = useShownOrder(detail.order, !canPressActions);
   const dependencyText = describeDependency(t, formatters, order);
+
+  async function runShownAction(shownOrder: DisplayedOrder, action: OrderAction): Promise<void> {
+    if (!isStale || action !== 'book') return runAction(shownOrder, action);
+
+    // Booking reads the latest version, so the server would not see that this button was stale.
+    showError(t('errors.code.version_conflict'));
+    showLatest();
+  }
 
   const header = (
     <ScreenHeader title={t('detail.title')}>
@@ -94,7 +105,7 @@ function OrderDetailContent({
         />
       )}
       {order.status === 'paused' && !isStale && <PauseReasonPicker order={order} />}
-      <OrderActionBar order={order} onAction={runAction} />
+      <OrderActionBar order={order} onAction={runShownAction} />
     </>
   );
 

@@ -22,7 +22,7 @@ import { useOrderFilters } from '@/hooks/useOrderFilters';
 import { useOrders } from '@/hooks/useOrders';
 import { useUser } from '@/hooks/useSession';
 import { joinParts } from '@/lib/formatters';
-import { buildOrderList } from '@/lib/orderList';
+import { buildOrderList, isListed } from '@/lib/orderList';
 import { isConnectionError } from '@/lib/requestError';
 
 export function OrdersScreen(): ReactNode {
@@ -35,6 +35,7 @@ export function OrdersScreen(): ReactNode {
 
   const { filters, clearFilters } = filterControls;
   const items = useMemo(() => buildOrderList(orders, filters, now), [orders, filters, now]);
+  const hasOrders = orders.some((order) => isListed(order, now));
 
   function renderEmptyContent(): ReactElement {
     if (!hasLoaded)
@@ -43,7 +44,7 @@ export function OrdersScreen(): ReactNode {
       ) : (
         <SkeletonList lineCount={4} />
       );
-    if (orders.length === 0) return <NoOrders onCreate={() => setIsCreating(true)} />;
+    if (!hasOrders) return <NoOrders onCreate={() => setIsCreating(true)} />;
 
     return (
       <EmptyState
@@ -79,10 +80,15 @@ export function OrdersScreen(): ReactNode {
       <Column gap="md" style={styles.controls}>
         {hasLoaded && <ConnectionBanner />}
         {hasLoaded && !isConnectionError(error) && <ErrorBanner error={error} />}
-        {orders.length > 0 && <OrderFilterBar {...filterControls} />}
+        {hasOrders && <OrderFilterBar {...filterControls} />}
       </Column>
 
-      <OrderList items={items} emptyContent={renderEmptyContent()} onRefresh={refresh} />
+      <OrderList
+        items={items}
+        filters={filters}
+        emptyContent={renderEmptyContent()}
+        onRefresh={refresh}
+      />
       {isCreating && <CreateSheet onClose={() => setIsCreating(false)} />}
     </FixedScreen>
   );

@@ -7,21 +7,24 @@ import { SignInForm } from '@/components/signIn/SignInForm';
 import { Banner } from '@/components/ui/Banner';
 import { Screen } from '@/components/ui/Screen';
 import { Column } from '@/components/ui/Stack';
-import { Text } from '@/components/ui/Text';
+import { LIMITED_FONT_SCALE, Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/theme';
 import { useHasSessionExpired } from '@/hooks/useSession';
 
 import appIcon from '../../assets/icon.png';
+
+/** Fits a field's hint, an error banner and the button. */
+const KEYBOARD_CLEARANCE = 190;
 
 export function SignInScreen(): ReactNode {
   const { t } = useTranslation();
   const hasSessionExpired = useHasSessionExpired();
 
   return (
-    <Screen>
+    <Screen keyboardClearance={KEYBOARD_CLEARANCE}>
       <Column align="center" gap="xs" style={styles.brand}>
         <Image source={appIcon} aria-hidden style={styles.icon} />
-        <Text role="heading" variant="display" maxFontSizeMultiplier={1.4}>
+        <Text role="heading" variant="display" maxFontSizeMultiplier={LIMITED_FONT_SCALE}>
           {t('common.appName')}
         </Text>
         <Text variant="label" color="textSecondary" align="center">

@@ -21,6 +21,8 @@ export interface OverlayState {
   removeLayer(id: string): void;
   setToast(toast: Toast | null): void;
   requestConfirmation(options: ConfirmationOptions): Promise<boolean>;
+  /** Declines the open confirmation and hides the toast. */
+  dismissFeedback(): void;
 }
 
 export function createOverlayStore(): StoreApi<OverlayState> {
@@ -46,6 +48,11 @@ export function createOverlayStore(): StoreApi<OverlayState> {
         };
         set({ confirmation: { ...options, settle } });
       });
+    },
+
+    dismissFeedback() {
+      get().confirmation?.settle(false);
+      set({ toast: null });
     },
   }));
 }

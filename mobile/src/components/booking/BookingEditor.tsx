@@ -1,5 +1,5 @@
 import { BOOKING_STEP_MINUTES, MAX_BOOKING_MINUTES, MIN_BOOKING_MINUTES } from '@prepline/contract';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
@@ -16,6 +16,8 @@ import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useFeedback } from '@/hooks/useFeedback';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useIdempotencyKey } from '@/hooks/useIdempotencyKey';
+import { useIsSettling } from '@/hooks/useIsSettling';
+import { useSaveError } from '@/hooks/useSaveError';
 import type { DisplayedOrder } from '@/lib/displayedTypes';
 import { hasErrorCode } from '@/lib/requestError';
 
@@ -41,12 +43,14 @@ export function BookingEditor({ order, requestedStart, onDone }: BookingEditorPr
     order,
     requestedStart,
   );
-  const { allowLeaving } = useDiscardGuard(isDirty);
-  const [error, setError] = useState<unknown>(null);
+  const { closeScreen } = useDiscardGuard(isDirty);
+  const { error, reportError, clearError } = useSaveError();
+  // Save appears where the order's Book button was.
+  const isSettling = useIsSettling(order.id, { isSettlingOnMount: true });
 
   async function saveBooking(): Promise<void> {
     const booking = { bookedStart: slot.start.toISOString(), bookedMinutes: slot.minutes };
-    setError(null);
+    clearError();
 
     try {
       await orderCommands.bookOrder(order, booking, getIdempotencyKey(booking));
@@ -54,11 +58,11 @@ export function BookingEditor({ order, requestedStart, onDone }: BookingEditorPr
         t('booking.saved', { regNo: order.vehicle.regNo, time: formatDayTime(slot.start) }),
       );
     } catch (failure) {
-      if (!hasErrorCode(failure, 'version_conflict')) return setError(failure);
+      if (!hasErrorCode(failure, 'version_conflict')) return reportError(failure);
       showError(failure);
     }
-    allowLeaving();
-    onDone();
+
+    closeScreen(onDone);
   }
 
   const header = (
@@ -73,7 +77,12 @@ export function BookingEditor({ order, requestedStart, onDone }: BookingEditorPr
       ) : (
         <ErrorBanner error={error} />
       )}
-      <Button label={t('common.save')} isDisabled={isInPast} onPress={saveBooking} />
+      <Button
+        label={t('common.save')}
+        isDisabled={isInPast}
+        isLocked={isSettling}
+        onPress={saveBooking}
+      />
     </>
   );
 

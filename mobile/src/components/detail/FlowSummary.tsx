@@ -2,7 +2,7 @@ import { isFinishedStatus, type FlowStep } from '@prepline/contract';
 import { router } from 'expo-router';
 import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View, type ViewStyle } from 'react-native';
 
 import { StepMarker } from '@/components/flow/StepMarker';
 import { Card } from '@/components/ui/Card';
@@ -24,14 +24,16 @@ export function FlowSummary({ detail }: { detail: DisplayedDetail }): ReactNode 
   const { t } = useTranslation();
   const styles = useStyles();
   const scrollView = useRef<ScrollView>(null);
-  const stepWidth = STEP_WIDTH * useWindowDimensions().fontScale;
+  const { width, fontScale } = useWindowDimensions();
+  const stepWidth = STEP_WIDTH * fontScale;
+  const cardWidth = width - 2 * SPACING.lg;
 
   const { order, flow } = detail;
   const steps = getPreparationSteps(flow, order.preparationId);
   const currentIndex = steps.findIndex((step) => step.id === order.id);
-  const scrollToCurrentStep = (): void =>
+  const centerCurrentStep = (): void =>
     scrollView.current?.scrollTo({
-      x: Math.max(0, currentIndex - 1.5) * stepWidth,
+      x: Math.max(0, (currentIndex + 0.5) * stepWidth - cardWidth / 2),
       animated: false,
     });
 
@@ -49,7 +51,7 @@ export function FlowSummary({ detail }: { detail: DisplayedDetail }): ReactNode 
         ref={scrollView}
         horizontal
         showsHorizontalScrollIndicator={false}
-        onContentSizeChange={scrollToCurrentStep}
+        onContentSizeChange={centerCurrentStep}
         style={styles.scroll}
         contentContainerStyle={styles.steps}
       >
@@ -89,7 +91,7 @@ function CompactStep({
 
   const statusText = t(`common.status.${step.status}`);
   const bookedTime = step.bookedStart && formatDayTime(step.bookedStart);
-  const getLineStyle = (from: FlowStep): object =>
+  const getLineStyle = (from: FlowStep): ViewStyle =>
     isFinishedStatus(from.status) ? styles.finishedLine : styles.openLine;
 
   return (

@@ -7,6 +7,7 @@ import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Stack';
+import { LIMITED_FONT_SCALE } from '@/components/ui/Text';
 import type { IconName } from '@/constants/icons';
 import { MAIN_ACTION_HEIGHT } from '@/constants/theme';
 import { useIsNarrow } from '@/hooks/useIsNarrow';
@@ -49,8 +50,8 @@ export function OrderActionBar({ order, onAction }: OrderActionBarProps): ReactN
   const actions = BAR_ACTIONS[order.status].filter(
     (action) => getNextStatus(order, action) !== null,
   );
-  // Finish takes the position of Start, so the second tap of a double tap would end the work.
-  const isSettling = useIsSettling(actions.join());
+  // Finish appears where Start was, and Start where Booking's Save was: a double tap would hit both.
+  const isSettling = useIsSettling(actions.join(), { isSettlingOnMount: true });
 
   const hasRoomForIcons = actions.length === 1 || !isNarrow;
   const openNoteComposer = (): void => router.navigate(`/orders/${order.id}/note`);
@@ -86,6 +87,7 @@ export function OrderActionBar({ order, onAction }: OrderActionBarProps): ReactN
               : `orders.action.${action}`,
           )}
           isLocked={isSettling}
+          maxFontScale={LIMITED_FONT_SCALE}
           onPress={() => onAction(order, action)}
           style={styles.action}
         />

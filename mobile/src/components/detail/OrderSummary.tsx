@@ -1,4 +1,5 @@
 import { getWorkedSeconds } from '@prepline/contract';
+import { isSameDay } from 'date-fns';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,7 +9,7 @@ import { Card, Divider } from '@/components/ui/Card';
 import { MetaItem, MetaRow } from '@/components/ui/MetaItem';
 import { Column, Row } from '@/components/ui/Stack';
 import { StatTile, StatTileRow } from '@/components/ui/StatTile';
-import { Text } from '@/components/ui/Text';
+import { LIMITED_FONT_SCALE, Text } from '@/components/ui/Text';
 import { Plate } from '@/components/vehicles/Plate';
 import { STATION_ICONS } from '@/constants/appearance';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -38,7 +39,12 @@ export function OrderSummary({ order }: { order: DisplayedOrder }): ReactNode {
       <Column>
         {vehicleName !== '' && <Text variant="section">{vehicleName}</Text>}
         {vehicle.vin && (
-          <Text variant="caption" color="textSecondary" selectable>
+          <Text
+            variant="caption"
+            color="textSecondary"
+            selectable
+            maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+          >
             {t('detail.vin', { vin: vehicle.vin })}
           </Text>
         )}
@@ -66,7 +72,8 @@ export function OrderSummary({ order }: { order: DisplayedOrder }): ReactNode {
 export function OrderTiles({ order }: { order: DisplayedOrder }): ReactNode {
   const { t } = useTranslation();
   const { formatTime, formatDay, formatDuration } = useFormatters();
-  const workedMinutes = Math.floor(getWorkedSeconds(order, useNow()) / 60);
+  const now = useNow();
+  const workedMinutes = Math.floor(getWorkedSeconds(order, now) / 60);
   const isNarrow = useIsNarrow();
   const { bookedStart, bookedMinutes } = order;
 
@@ -84,7 +91,7 @@ export function OrderTiles({ order }: { order: DisplayedOrder }): ReactNode {
           label={[
             formatDay(bookedStart),
             t('common.time.minutes', { minutes: bookedMinutes }),
-          ].join(isNarrow ? '\n' : ' · ')}
+          ].join(!isNarrow && isSameDay(bookedStart, now) ? ' · ' : '\n')}
         />
       ) : (
         <StatTile icon="calendar" value={t('detail.notBooked')} label={t('detail.booking')} />

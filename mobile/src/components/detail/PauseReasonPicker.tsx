@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Chip, ChipRow } from '@/components/ui/Chip';
 import { Column } from '@/components/ui/Stack';
-import { Text } from '@/components/ui/Text';
+import { LIMITED_FONT_SCALE, Text } from '@/components/ui/Text';
 import { useAppServices } from '@/hooks/useAppServices';
 import { useFeedback } from '@/hooks/useFeedback';
 import type { DisplayedOrder } from '@/lib/displayedTypes';
@@ -23,7 +23,7 @@ export function PauseReasonPicker({ order }: { order: DisplayedOrder }): ReactNo
 
   return (
     <Column>
-      <Text variant="label" color="textSecondary">
+      <Text variant="label" color="textSecondary" maxFontSizeMultiplier={LIMITED_FONT_SCALE}>
         {t('detail.pauseReason')}
       </Text>
       <ChipRow>

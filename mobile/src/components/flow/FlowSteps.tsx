@@ -4,6 +4,7 @@ import {
   isUnstartedStatus,
   type FlowStep,
 } from '@prepline/contract';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -19,13 +20,13 @@ import { useUser } from '@/hooks/useSession';
 import { createStyles } from '@/hooks/useTheme';
 import { getActor } from '@/lib/actor';
 import { describePause } from '@/lib/orderText';
-import { navigateBack, openOrder } from '@/services/navigation';
+import { openOrder } from '@/services/navigation';
 
 import { StepMarker } from './StepMarker';
 
 interface FlowStepsProps {
   steps: readonly FlowStep[];
-  /** The order whose detail is the previous screen. */
+  /** The order whose flow this is. */
   currentOrderId?: string;
 }
 
@@ -91,7 +92,7 @@ function StepCard({ step, position, dependency, isCurrent }: StepCardProps): Rea
     <TouchableCard
       aria-label={summary.filter(Boolean).join(', ')}
       isHighlighted={isCurrent}
-      onPress={() => (isCurrent ? navigateBack() : openOrder(step.id))}
+      onPress={() => (isCurrent ? router.dismissTo(`/orders/${step.id}`) : openOrder(step.id))}
       style={styles.card}
     >
       <Row justify="space-between" wrap style={styles.titleRow}>

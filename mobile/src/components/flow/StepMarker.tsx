@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { IconCircle } from '@/components/ui/IconCircle';
 import { STATUS_APPEARANCE } from '@/constants/appearance';
 
-export const STEP_MARKER_SIZE = 34;
+const STEP_MARKER_SIZE = 34;
 
 export function StepMarker({
   status,

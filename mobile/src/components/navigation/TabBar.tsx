@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
+import { TabList } from '@/components/ui/TabList';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import type { IconName } from '@/constants/icons';
@@ -36,16 +37,13 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
   const unreadCount = useUnreadNoticeCount();
 
   return (
-    <View
-      role="tablist"
-      style={[styles.bar, { paddingBottom: Math.max(insets.bottom, SPACING.xs) }]}
-    >
+    <TabList style={[styles.bar, { paddingBottom: Math.max(insets.bottom, SPACING.xs) }]}>
       {state.routes.map((route, index) => {
         const tab = TABS_BY_ROUTE[route.name];
 
         function selectTab(): void {
           navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
-          navigation.navigate(route.name);
+          navigation.navigate(route.name, route.params);
         }
 
         return (
@@ -60,7 +58,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
           )
         );
       })}
-    </View>
+    </TabList>
   );
 }
 

@@ -7,11 +7,14 @@ import { BottomSheet } from '@/components/ui/BottomSheet';
 import { Button } from '@/components/ui/Button';
 import { ErrorBanner } from '@/components/ui/ErrorBanner';
 import { useAppServices } from '@/hooks/useAppServices';
+import { useDiscardConfirmation } from '@/hooks/useDiscardGuard';
 import { useFacilities } from '@/hooks/useFacilities';
 import { useFeedback } from '@/hooks/useFeedback';
 import { useIdempotencyKey } from '@/hooks/useIdempotencyKey';
 import { useIsSettling } from '@/hooks/useIsSettling';
 import { useOrderDetail } from '@/hooks/useOrderDetail';
+import { useSaveError } from '@/hooks/useSaveError';
+import { useUser } from '@/hooks/useSession';
 import type { DisplayedDetail } from '@/lib/displayedTypes';
 import { findNextStep } from '@/lib/flowSteps';
 import { joinParts } from '@/lib/formatters';
@@ -25,9 +28,19 @@ interface CheckOutSheetProps {
 }
 
 export function CheckOutSheet({ orderId, onClose }: CheckOutSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const { showError } = useFeedback();
+  const user = useUser();
   const { detail } = useOrderDetail(orderId);
+
   // The order stops being done when its Finish is rejected, or when anyone checks it out.
   const isDone = detail?.order.status === 'done';
+  const isCheckedOutByColleague =
+    detail?.order.status === 'checked_out' && detail.order.changedById !== user.id;
+
+  useEffect(() => {
+    if (isCheckedOutByColleague) showError(t('errors.code.version_conflict'));
+  }, [isCheckedOutByColleague, showError, t]);
 
   useEffect(() => {
     if (!isDone) onClose();
@@ -48,11 +61,13 @@ function CheckOutForm({
   const { showSuccess, showError } = useFeedback();
   const getIdempotencyKey = useIdempotencyKey();
   const [chosenText, setChosenText] = useState<string | null>(null);
-  const [error, setError] = useState<unknown>(null);
+  const { error, reportError, clearError } = useSaveError();
+  const confirmDiscard = useDiscardConfirmation();
 
   const { order, flow } = detail;
   const currentText = order.vehicle.locationText;
   const facility = useFacilities().data?.find(({ id }) => id === order.facilityId);
+  const locations = facility?.locations ?? [];
   const lastUsedText = facility?.stations.find(
     ({ id }) => id === order.stationId,
   )?.lastLocationText;
@@ -65,15 +80,22 @@ function CheckOutForm({
 
   async function checkOut(): Promise<void> {
     if (locationText === undefined) return;
-    setError(null);
+    clearError();
 
     try {
       await orderCommands.checkOut(order, locationText, getIdempotencyKey(locationText));
       showSuccess(t('checkOut.saved', { regNo: order.vehicle.regNo, location: locationText }));
     } catch (failure) {
       if (hasErrorCode(failure, 'version_conflict')) showError(failure);
-      else setError(failure);
+      else reportError(failure);
     }
+  }
+
+  async function requestClose(): Promise<void> {
+    const listedTexts = [currentText, lastUsedText, ...locations.map(({ label }) => label)];
+    const hasTypedText = !!chosenText && !listedTexts.includes(chosenText);
+
+    if (!hasTypedText || (await confirmDiscard())) onClose();
   }
 
   const isNameable =
@@ -100,9 +122,14 @@ function CheckOutForm({
   );
 
   return (
-    <BottomSheet title={t('checkOut.title')} subtitle={subtitle} footer={footer} onClose={onClose}>
+    <BottomSheet
+      title={t('checkOut.title')}
+      subtitle={subtitle}
+      footer={footer}
+      onClose={requestClose}
+    >
       <LocationPicker
-        locations={facility?.locations ?? []}
+        locations={locations}
         currentText={currentText}
         lastUsedText={lastUsedText}
         value={chosenText ?? preselectedText}

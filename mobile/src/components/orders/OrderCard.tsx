@@ -37,10 +37,15 @@ const ROW_ACTIONS: Partial<Record<OrderStatus, OrderAction>> = {
 
 interface OrderCardProps {
   order: DisplayedOrder;
+  isActionLocked: boolean;
   onAction: RunOrderAction;
 }
 
-export const OrderCard = memo(function OrderCard({ order, onAction }: OrderCardProps): ReactNode {
+export const OrderCard = memo(function OrderCard({
+  order,
+  isActionLocked,
+  onAction,
+}: OrderCardProps): ReactNode {
   const { t } = useTranslation();
   const formatters = useFormatters();
   const isLargeText = useIsLargeText();
@@ -113,6 +118,7 @@ export const OrderCard = memo(function OrderCard({ order, onAction }: OrderCardP
           isCompact
           label={t(`orders.action.${action}`)}
           accessibilityLabel={`${t(`orders.action.${action}`)} ${vehicle.regNo}`}
+          isLocked={isActionLocked}
           onPress={() => onAction(order, action)}
           style={isLargeText ? styles.stackedAction : styles.cornerAction}
         />

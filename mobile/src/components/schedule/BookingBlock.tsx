@@ -16,6 +16,8 @@ import { ROW_MINUTES, type PlacedBooking } from '@/lib/scheduleLayout';
 import { getBookingSlot } from '@/lib/stationBookings';
 import { openOrder } from '@/services/navigation';
 
+const MAX_DESCRIPTION_LINE_COUNT = 3;
+
 interface BookingBlockProps {
   placed: PlacedBooking;
   rowHeight: number;
@@ -54,7 +56,11 @@ export function BookingBlock({ placed, rowHeight }: BookingBlockProps): ReactNod
             {booking.regNo}
           </Text>
         </Row>
-        <Text variant="caption" numberOfLines={Math.floor(rowCount)} style={styles.line}>
+        <Text
+          variant="caption"
+          numberOfLines={Math.min(Math.floor(rowCount), MAX_DESCRIPTION_LINE_COUNT)}
+          style={styles.line}
+        >
           {booking.description}
         </Text>
         {rowCount > 1 && (

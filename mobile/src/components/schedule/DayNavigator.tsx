@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Stack';
-import { Text } from '@/components/ui/Text';
+import { LIMITED_FONT_SCALE, Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useAppServices } from '@/hooks/useAppServices';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -43,10 +43,20 @@ export function DayNavigator({ day, onChange }: DayNavigatorProps): ReactNode {
         onPress={() => setIsPicking(true)}
         style={styles.day}
       >
-        <Text variant="bodyStrong" color="link" align="center">
+        <Text
+          variant="bodyStrong"
+          color="link"
+          align="center"
+          maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+        >
           {title}
         </Text>
-        <Text variant="caption" color="textSecondary" align="center">
+        <Text
+          variant="caption"
+          color="textSecondary"
+          align="center"
+          maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+        >
           {subtitle}
         </Text>
       </Touchable>

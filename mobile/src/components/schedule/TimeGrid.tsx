@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Text } from '@/components/ui/Text';
-import { RADIUS, SPACING, TOUCH_TARGET } from '@/constants/theme';
+import { LIMITED_FONT_SCALE, Text } from '@/components/ui/Text';
+import { RADIUS, SPACING, TOUCH_TARGET, TYPOGRAPHY } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useNow } from '@/hooks/useNow';
 import { createStyles } from '@/hooks/useTheme';
@@ -22,9 +22,10 @@ import { WORKDAY_START_HOUR } from '@/lib/stationBookings';
 import { BookingBlock } from './BookingBlock';
 import { GridRow } from './GridRow';
 
-const HOUR_COLUMN_WIDTH = 72;
+const HOUR_COLUMN_WIDTH = 64;
+const HOUR_LABEL_OFFSET = TYPOGRAPHY.caption.lineHeight / 2;
 /** Fits a registration number. With more overlaps than fit, the grid scrolls sideways. */
-const MIN_COLUMN_WIDTH = 112;
+const MIN_COLUMN_WIDTH = 120;
 const ROWS_ABOVE_FOCUS = 2;
 
 interface TimeGridProps {
@@ -41,8 +42,11 @@ export function TimeGrid({ day, bookings, onSelectFreeTime }: TimeGridProps): Re
   const scale = Math.max(1, useWindowDimensions().fontScale);
   const now = useNow();
   const scrollView = useRef<ScrollView>(null);
+  const hasScrolled = useRef(false);
 
   const rowHeight = TOUCH_TARGET * scale;
+  const hourScale = Math.min(scale, LIMITED_FONT_SCALE);
+  const hourColumnWidth = HOUR_COLUMN_WIDTH * hourScale;
   const range = getGridRange(day, bookings, now);
   const rowStarts = listRowStarts(range);
   const placedBookings = placeBookings(bookings, range);
@@ -52,6 +56,10 @@ export function TimeGrid({ day, bookings, onSelectFreeTime }: TimeGridProps): Re
     (differenceInMinutes(time, range.start) / ROW_MINUTES) * rowHeight;
 
   function scrollToFocus(): void {
+    // A banner that appears above the grid causes another layout event.
+    if (hasScrolled.current) return;
+    hasScrolled.current = true;
+
     const firstTime = bookings[0]?.bookedStart ?? setHours(startOfDay(day), WORKDAY_START_HOUR);
     const y = Math.max(0, getOffset(isToday ? now : firstTime) - ROWS_ABOVE_FOCUS * rowHeight);
     scrollView.current?.scrollTo({ y, animated: false });
@@ -72,28 +80,23 @@ export function TimeGrid({ day, bookings, onSelectFreeTime }: TimeGridProps): Re
               variant="caption"
               color="textSecondary"
               align="right"
-              allowFontScaling={false}
-              style={[styles.hour, { top: getOffset(start) }]}
+              maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+              style={[
+                styles.hour,
+                {
+                  top: getOffset(start) - HOUR_LABEL_OFFSET * hourScale,
+                  width: hourColumnWidth - SPACING.sm,
+                },
+              ]}
             >
               {formatTime(start)}
             </Text>
           ))}
 
-        {isToday && (
-          <View
-            accessible
-            role="img"
-            aria-label={t('schedule.now', { time: formatTime(now) })}
-            style={[styles.now, { top: getOffset(now) }]}
-          >
-            <View style={styles.nowDot} />
-          </View>
-        )}
-
         <ScrollView
           horizontal
           bounces={false}
-          style={styles.columns}
+          style={{ marginLeft: hourColumnWidth }}
           contentContainerStyle={styles.columnsContent}
         >
           <View style={[styles.grid, { minWidth: columnCount * MIN_COLUMN_WIDTH * scale }]}>
@@ -111,6 +114,17 @@ export function TimeGrid({ day, bookings, onSelectFreeTime }: TimeGridProps): Re
             ))}
           </View>
         </ScrollView>
+
+        {isToday && (
+          <View
+            accessible
+            role="img"
+            aria-label={t('schedule.now', { time: formatTime(now) })}
+            style={[styles.now, { top: getOffset(now), left: hourColumnWidth - SPACING.xs }]}
+          >
+            <View style={styles.nowDot} />
+          </View>
+        )}
       </View>
     </ScrollView>
   );
@@ -118,22 +132,21 @@ export function TimeGrid({ day, bookings, onSelectFreeTime }: TimeGridProps): Re
 
 const useStyles = createStyles(({ colors }) => ({
   content: { paddingTop: SPACING.lg },
-  hour: { position: 'absolute', width: HOUR_COLUMN_WIDTH - SPACING.lg, marginTop: -9 },
-  columns: { marginLeft: HOUR_COLUMN_WIDTH },
+  hour: { position: 'absolute' },
   columnsContent: { flexGrow: 1, paddingRight: SPACING.lg },
   grid: { flexGrow: 1 },
   now: {
     position: 'absolute',
-    left: HOUR_COLUMN_WIDTH - SPACING.xs,
     right: 0,
-    height: 2,
+    height: 1,
     backgroundColor: colors.danger,
+    pointerEvents: 'none',
   },
   nowDot: {
-    width: 10,
-    height: 10,
+    width: 9,
+    height: 9,
     marginTop: -4,
-    marginLeft: -SPACING.sm,
+    marginLeft: -2,
     borderRadius: RADIUS.pill,
     backgroundColor: colors.danger,
   },

@@ -5,7 +5,7 @@ import { StyleSheet, TextInput, View } from 'react-native';
 
 import { Field, useFieldStyles } from '@/components/ui/Field';
 import { Row } from '@/components/ui/Stack';
-import { Text } from '@/components/ui/Text';
+import { LIMITED_FONT_SCALE, Text } from '@/components/ui/Text';
 import { MAIN_ACTION_HEIGHT, TOUCH_TARGET } from '@/constants/theme';
 
 interface CodeFieldProps {
@@ -23,11 +23,12 @@ export function CodeField({ value, error, hint, onChange }: CodeFieldProps): Rea
 
   function handleChange(text: string): void {
     const digits = text.replace(/\D/g, '');
-    // A whole code pasted after earlier digits replaces them.
-    const isPasted =
-      digits.length - value.length >= SIGN_IN_CODE_LENGTH && digits.startsWith(value);
+    const addedDigits = digits.startsWith(value) ? digits.slice(value.length) : '';
+    // A pasted code replaces earlier digits, and a digit typed after a whole code starts a new one.
+    const isNewCode =
+      addedDigits !== '' && Math.max(value.length, addedDigits.length) >= SIGN_IN_CODE_LENGTH;
 
-    onChange((isPasted ? digits.slice(value.length) : digits).slice(0, SIGN_IN_CODE_LENGTH));
+    onChange((isNewCode ? addedDigits : digits).slice(0, SIGN_IN_CODE_LENGTH));
   }
 
   return (
@@ -44,7 +45,7 @@ export function CodeField({ value, error, hint, onChange }: CodeFieldProps): Rea
                 error !== undefined && fieldStyles.invalid,
               ]}
             >
-              <Text variant="heading" maxFontSizeMultiplier={1.4}>
+              <Text variant="heading" maxFontSizeMultiplier={LIMITED_FONT_SCALE}>
                 {value[index]}
               </Text>
             </View>

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { IconName } from '@/constants/icons';
 import { RADIUS, SPACING, TOUCH_TARGET, type Tone } from '@/constants/theme';
+import { useIosAnnouncement } from '@/hooks/useIosAnnouncement';
 import { useTheme } from '@/hooks/useTheme';
 
 import { Icon } from './Icon';
@@ -25,6 +26,7 @@ export function Banner({
   action,
 }: BannerProps): ReactNode {
   const { text: color, fill } = useTheme().tones[tone];
+  useIosAnnouncement(tone === 'error' ? message : null);
 
   return (
     <View style={[styles.banner, { backgroundColor: fill }]}>

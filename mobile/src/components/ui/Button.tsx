@@ -7,7 +7,7 @@ import { useAsyncPress, type PressHandler } from '@/hooks/useAsyncPress';
 import { createStyles, useTheme } from '@/hooks/useTheme';
 
 import { Icon } from './Icon';
-import { Text } from './Text';
+import { MAX_FONT_SCALE, Text } from './Text';
 import { Touchable } from './Touchable';
 
 type ButtonVariant = 'primary' | 'secondary' | 'danger' | 'dangerSecondary' | 'link';
@@ -32,6 +32,7 @@ export interface ButtonProps {
   /** Ignores presses without looking disabled. */
   isLocked?: boolean;
   accessibilityLabel?: string;
+  maxFontScale?: number;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -76,6 +77,7 @@ export function Button(props: ButtonProps): ReactNode {
         variant={variant === 'link' ? 'labelStrong' : 'bodyStrong'}
         color={colorName}
         align="center"
+        maxFontSizeMultiplier={props.maxFontScale ?? MAX_FONT_SCALE}
       >
         {label}
       </Text>

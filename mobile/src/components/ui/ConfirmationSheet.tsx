@@ -14,7 +14,6 @@ export function ConfirmationSheet({ confirmation }: { confirmation: Confirmation
 
   useEffect(() => Keyboard.dismiss(), []);
 
-  // Cancel comes last, where the button that opened the sheet was, so a double tap confirms nothing.
   const buttons = (
     <>
       <Button

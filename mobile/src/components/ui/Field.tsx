@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { RADIUS, SPACING, TYPOGRAPHY } from '@/constants/theme';
+import { useIosAnnouncement } from '@/hooks/useIosAnnouncement';
 import { createStyles, useTheme } from '@/hooks/useTheme';
 
 import { Icon } from './Icon';
@@ -12,11 +13,13 @@ export interface FieldProps {
   label?: string;
   hint?: string;
   error?: string;
+  /** Shown at the trailing edge, beside the error or hint. */
+  counter?: ReactNode;
   children: ReactNode;
 }
 
 /** A control with its label above it and its error or hint below it. */
-export function Field({ label, hint, error, children }: FieldProps): ReactNode {
+export function Field({ label, hint, error, counter, children }: FieldProps): ReactNode {
   const styles = useFieldStyles();
 
   return (
@@ -27,11 +30,18 @@ export function Field({ label, hint, error, children }: FieldProps): ReactNode {
         </Text>
       )}
       {children}
-      {error !== undefined && <FieldError message={error} />}
-      {error === undefined && hint !== undefined && (
-        <Text variant="caption" color="textSecondary">
-          {hint}
-        </Text>
+      {!!(error || hint || counter) && (
+        <Row align="flex-start">
+          <Column grow>
+            {error !== undefined && <FieldError message={error} />}
+            {error === undefined && hint !== undefined && (
+              <Text variant="caption" color="textSecondary">
+                {hint}
+              </Text>
+            )}
+          </Column>
+          {counter}
+        </Row>
       )}
     </Column>
   );
@@ -40,6 +50,7 @@ export function Field({ label, hint, error, children }: FieldProps): ReactNode {
 export function FieldError({ message }: { message: string }): ReactNode {
   const styles = useFieldStyles();
   const { colors } = useTheme();
+  useIosAnnouncement(message);
 
   return (
     <Row accessible role="alert" aria-live="polite" gap="xs" align="flex-start">

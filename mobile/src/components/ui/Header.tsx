@@ -7,9 +7,7 @@ import { navigateBack } from '@/services/navigation';
 
 import { IconButton } from './IconButton';
 import { Column, Row } from './Stack';
-import { Text } from './Text';
-
-const MAX_TITLE_SCALE = 1.4;
+import { LIMITED_FONT_SCALE, Text } from './Text';
 
 interface HeaderProps {
   title: string;
@@ -36,7 +34,7 @@ export function ScreenHeader({
         role="heading"
         variant="heading"
         numberOfLines={2}
-        maxFontSizeMultiplier={MAX_TITLE_SCALE}
+        maxFontSizeMultiplier={LIMITED_FONT_SCALE}
         style={styles.title}
       >
         {title}
@@ -59,7 +57,7 @@ export function TabHeader({
             variant="caption"
             color="textSecondary"
             numberOfLines={1}
-            maxFontSizeMultiplier={MAX_TITLE_SCALE}
+            maxFontSizeMultiplier={LIMITED_FONT_SCALE}
           >
             {caption}
           </Text>
@@ -69,7 +67,7 @@ export function TabHeader({
           variant="title"
           numberOfLines={1}
           adjustsFontSizeToFit
-          maxFontSizeMultiplier={MAX_TITLE_SCALE}
+          maxFontSizeMultiplier={LIMITED_FONT_SCALE}
         >
           {title}
         </Text>

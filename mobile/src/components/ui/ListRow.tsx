@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { IconName } from '@/constants/icons';
 import { MAIN_ACTION_HEIGHT, SPACING, type Theme } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useTheme } from '@/hooks/useTheme';
 
 import { Icon } from './Icon';
@@ -13,7 +14,7 @@ import { Touchable } from './Touchable';
 export interface RowContentProps {
   title: string;
   subtitle?: string;
-  /** Short text at the trailing edge. */
+  /** Short text at the trailing edge, or below the title when the text size is large. */
   detail?: string;
   icon?: IconName;
   leading?: ReactNode;
@@ -30,6 +31,13 @@ function RowContent({
   color,
 }: RowContentProps & { color?: keyof Theme['colors'] }): ReactNode {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
+
+  const detailText = !!detail && (
+    <Text variant="caption" color="textSecondary" style={!isLargeText && styles.trailingDetail}>
+      {detail}
+    </Text>
+  );
 
   return (
     <>
@@ -44,12 +52,9 @@ function RowContent({
             {subtitle}
           </Text>
         )}
+        {isLargeText && detailText}
       </Column>
-      {!!detail && (
-        <Text variant="caption" color="textSecondary" align="right" style={styles.detail}>
-          {detail}
-        </Text>
-      )}
+      {!isLargeText && detailText}
       {trailing}
     </>
   );
@@ -126,5 +131,5 @@ const styles = StyleSheet.create({
     minHeight: MAIN_ACTION_HEIGHT,
     paddingVertical: SPACING.sm,
   },
-  detail: { maxWidth: '45%' },
+  trailingDetail: { maxWidth: '45%', textAlign: 'right' },
 });

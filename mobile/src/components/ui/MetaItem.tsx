@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { IconName } from '@/constants/icons';
 import type { Tone } from '@/constants/theme';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useTheme } from '@/hooks/useTheme';
 
 import { Icon } from './Icon';
@@ -18,12 +19,17 @@ interface MetaItemProps {
 
 export function MetaItem({ icon, text, tone, lineCount = 1 }: MetaItemProps): ReactNode {
   const { colors, tones } = useTheme();
+  const isLargeText = useIsLargeText();
   const color = tone ? tones[tone].text : colors.textSecondary;
 
   return (
     <Row gap="xs" style={styles.item}>
       <Icon name={icon} size={15} color={color} />
-      <Text variant="caption" numberOfLines={lineCount} style={{ color }}>
+      <Text
+        variant="caption"
+        numberOfLines={isLargeText ? 2 * lineCount : lineCount}
+        style={{ color }}
+      >
         {text}
       </Text>
     </Row>

@@ -1,10 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsSettling } from '@/hooks/useIsSettling';
 import { useOverlayStore } from '@/hooks/useOverlayStore';
 
 import { ConfirmationSheet } from './ConfirmationSheet';
 import { ToastHost } from './ToastHost';
+
+const TOUCH_BLOCK_DURATION_MS = 400;
 
 /** Stacks overlays, the confirmation and the toast over the app. Screen readers see the top layer only. */
 export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
@@ -18,6 +21,11 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
       <ConfirmationSheet key="confirmation" confirmation={confirmation} />,
     ]);
 
+  // A layer that opens or closes puts another control under the second tap of a double tap.
+  const isSettling = useIsSettling(layers.map(([id]) => id).join(), {
+    durationMs: TOUCH_BLOCK_DURATION_MS,
+  });
+
   return (
     <>
       {layers.map(([id, content], index) => (
@@ -30,6 +38,9 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
           {content}
         </View>
       ))}
+      {isSettling && (
+        <View testID="touch-blocker" collapsable={false} style={StyleSheet.absoluteFill} />
+      )}
       <ToastHost />
     </>
   );

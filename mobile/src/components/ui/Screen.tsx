@@ -13,6 +13,9 @@ export const LIST_CONTENT_STYLE = {
   paddingBottom: SPACING.xl,
 } as const;
 
+/** From the caret: the rest of the field and its error. */
+const FIELD_CLEARANCE = 56;
+
 interface FixedScreenProps {
   header?: ReactNode;
   children: ReactNode;
@@ -34,11 +37,19 @@ export function FixedScreen({ header, children }: FixedScreenProps): ReactNode {
 interface ScreenProps extends FixedScreenProps {
   /** Pinned above the home bar and the keyboard. */
   footer?: ReactNode;
+  /** The height below the focused field's caret that stays above the keyboard and the footer. */
+  keyboardClearance?: number;
   onRefresh?: () => Promise<unknown>;
 }
 
 /** A scrolling page that keeps the focused field above the keyboard. */
-export function Screen({ header, footer, onRefresh, children }: ScreenProps): ReactNode {
+export function Screen({
+  header,
+  footer,
+  keyboardClearance = FIELD_CLEARANCE,
+  onRefresh,
+  children,
+}: ScreenProps): ReactNode {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const refreshControl = usePullToRefresh(onRefresh);
@@ -47,7 +58,7 @@ export function Screen({ header, footer, onRefresh, children }: ScreenProps): Re
   return (
     <FixedScreen header={header}>
       <KeyboardAwareScrollView
-        bottomOffset={SPACING.xxl + (footer ? footerHeight - bottom : 0)}
+        bottomOffset={keyboardClearance + (footer ? footerHeight - bottom : 0)}
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}
         contentContainerStyle={[

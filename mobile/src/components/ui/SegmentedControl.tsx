@@ -4,7 +4,8 @@ import { View } from 'react-native';
 import { RADIUS, SPACING } from '@/constants/theme';
 import { createStyles } from '@/hooks/useTheme';
 
-import { Text } from './Text';
+import { TabList } from './TabList';
+import { LIMITED_FONT_SCALE, Text } from './Text';
 import { Touchable } from './Touchable';
 
 interface SegmentedControlProps<Value> {
@@ -21,7 +22,7 @@ export function SegmentedControl<Value extends string | number>({
   const styles = useStyles();
 
   return (
-    <View role="tablist" style={styles.track}>
+    <TabList style={styles.track}>
       {options.map((option) => {
         const isSelected = option.value === value;
 
@@ -39,7 +40,7 @@ export function SegmentedControl<Value extends string | number>({
                 variant="labelStrong"
                 color={isSelected ? 'onPrimary' : 'textSecondary'}
                 align="center"
-                maxFontSizeMultiplier={1.4}
+                maxFontSizeMultiplier={LIMITED_FONT_SCALE}
               >
                 {option.label}
               </Text>
@@ -47,7 +48,7 @@ export function SegmentedControl<Value extends string | number>({
           </Touchable>
         );
       })}
-    </View>
+    </TabList>
   );
 }
 

@@ -1,6 +1,6 @@
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Pressable, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -13,7 +13,7 @@ import { createStyles } from '@/hooks/useTheme';
 import { IconButton } from './IconButton';
 import { SheetScrollView } from './SheetScrollView';
 import { Column, Row } from './Stack';
-import { Text } from './Text';
+import { LIMITED_FONT_SCALE, Text } from './Text';
 
 const SLIDE_DISTANCE = 240;
 const SLIDE_TIMING = { duration: 180 };
@@ -38,6 +38,8 @@ export function SheetFrame({ title, subtitle, onClose, footer, children }: Sheet
   const backdropStyle = useAnimatedStyle(() => ({ opacity: 1 - offset.get() / SLIDE_DISTANCE }));
 
   useAndroidBack(onClose);
+  // A sheet is no native modal, so no screen reader notices it.
+  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
   useEffect(() => offset.set(withTiming(0, SLIDE_TIMING)), [offset]);
 
   const dragGesture = Gesture.Pan()
@@ -61,7 +63,6 @@ export function SheetFrame({ title, subtitle, onClose, footer, children }: Sheet
 
       <Animated.View
         role="dialog"
-        aria-modal
         onAccessibilityEscape={onClose}
         style={[styles.sheet, { paddingBottom: insets.bottom + SPACING.md }, sheetStyle]}
       >
@@ -70,7 +71,7 @@ export function SheetFrame({ title, subtitle, onClose, footer, children }: Sheet
             <View style={styles.handle} />
             <Row align="flex-start">
               <Column grow gap="xs" style={styles.titles}>
-                <Text role="heading" variant="heading" maxFontSizeMultiplier={1.4}>
+                <Text role="heading" variant="heading" maxFontSizeMultiplier={LIMITED_FONT_SCALE}>
                   {title}
                 </Text>
                 {!!subtitle && (
@@ -78,7 +79,7 @@ export function SheetFrame({ title, subtitle, onClose, footer, children }: Sheet
                     variant="label"
                     color="textSecondary"
                     numberOfLines={3}
-                    maxFontSizeMultiplier={1.4}
+                    maxFontSizeMultiplier={LIMITED_FONT_SCALE}
                   >
                     {subtitle}
                   </Text>

@@ -3,14 +3,16 @@ import { StyleSheet, View } from 'react-native';
 
 import type { IconName } from '@/constants/icons';
 import { SPACING } from '@/constants/theme';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useTheme } from '@/hooks/useTheme';
 
 import { Card } from './Card';
 import { Icon } from './Icon';
 import { Row } from './Stack';
-import { Text } from './Text';
+import { LIMITED_FONT_SCALE, Text } from './Text';
 
 const LONG_VALUE_LENGTH = 9;
+const NARROW_LONG_VALUE_LENGTH = 7;
 
 interface StatTileProps {
   icon: IconName;
@@ -20,7 +22,7 @@ interface StatTileProps {
 
 export function StatTile({ icon, value, label }: StatTileProps): ReactNode {
   const { colors } = useTheme();
-  const isLongValue = value.length > LONG_VALUE_LENGTH;
+  const isLongValue = value.length > (useIsNarrow() ? NARROW_LONG_VALUE_LENGTH : LONG_VALUE_LENGTH);
 
   return (
     <Card style={styles.tile}>
@@ -30,12 +32,17 @@ export function StatTile({ icon, value, label }: StatTileProps): ReactNode {
           variant={isLongValue ? 'labelStrong' : 'section'}
           align="center"
           numberOfLines={3}
-          maxFontSizeMultiplier={1.4}
+          maxFontSizeMultiplier={LIMITED_FONT_SCALE}
           style={[styles.value, isLongValue && styles.longValue]}
         >
           {value}
         </Text>
-        <Text variant="caption" color="textSecondary" align="center" maxFontSizeMultiplier={1.4}>
+        <Text
+          variant="caption"
+          color="textSecondary"
+          align="center"
+          maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+        >
           {label}
         </Text>
       </View>

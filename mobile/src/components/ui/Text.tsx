@@ -5,6 +5,8 @@ import { TYPOGRAPHY, type Theme } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 
 export const MAX_FONT_SCALE = 2;
+/** For text that cannot scroll or wrap: headers, pinned controls and tiles. */
+export const LIMITED_FONT_SCALE = 1.4;
 
 export interface TextProps extends NativeTextProps {
   variant?: keyof typeof TYPOGRAPHY;

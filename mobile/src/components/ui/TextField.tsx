@@ -4,6 +4,7 @@ import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import type { IconName } from '@/constants/icons';
 import { FONTS, SPACING, TOUCH_TARGET, TYPOGRAPHY } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
+import { useTypedText } from '@/hooks/useTypedText';
 
 import { Field, useFieldStyles } from './Field';
 import { Icon } from './Icon';
@@ -35,13 +36,16 @@ export function TextField(props: TextFieldProps): ReactNode {
     style,
     onFocus,
     onBlur,
+    value,
+    onChangeText,
     ...inputProps
   } = props;
   const fieldStyles = useFieldStyles();
   const { colors, isDark } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  const textProps = useTypedText(value, onChangeText);
 
-  const length = inputProps.value?.length ?? 0;
+  const length = value?.length ?? 0;
   const counter = characterLimit !== undefined && (
     <Text
       variant="caption"
@@ -54,7 +58,12 @@ export function TextField(props: TextFieldProps): ReactNode {
   );
 
   return (
-    <Field label={isLabelHidden ? undefined : label} hint={hint} error={error}>
+    <Field
+      label={isLabelHidden ? undefined : label}
+      hint={hint}
+      error={error}
+      counter={inputProps.multiline && counter}
+    >
       <View
         style={[
           fieldStyles.box,
@@ -83,12 +92,12 @@ export function TextField(props: TextFieldProps): ReactNode {
             inputProps.multiline && styles.multiline,
             style,
           ]}
+          {...textProps}
           {...inputProps}
         />
         {!inputProps.multiline && counter}
         {trailing && <View style={styles.trailing}>{trailing}</View>}
       </View>
-      {inputProps.multiline && counter}
     </Field>
   );
 }

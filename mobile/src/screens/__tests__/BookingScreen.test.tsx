@@ -3,10 +3,13 @@ import {
   buildVehicle,
   COLLEAGUE,
   expectAccessibleControls,
+  FONT_SCALES,
+  freezeTimers,
   pickDate,
   pressButton,
   renderApp,
   setConnected,
+  setFontScale,
 } from '@prepline/mobile/testing';
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
 
@@ -16,7 +19,7 @@ async function renderBooking(order = buildOrder(), otherOrders = []) {
     orders: [order, ...otherOrders],
   });
 
-  await screen.findByRole('button', { name: 'Save' });
+  await screen.findByRole('button', { name: 'Save', disabled: false });
   return app;
 }
 
@@ -92,7 +95,55 @@ test('closing with a changed time asks first', async () => {
   expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
 });
 
-test('every control is accessible', async () => {
+test('Save does not take the second tap of a double tap on Book', async () => {
+  const order = buildOrder();
+  await renderApp({ initialUrl: `/orders/${order.id}`, orders: [order] });
+  const bookButton = await screen.findByRole('button', { name: 'Book', disabled: false });
+  freezeTimers();
+
+  await fireEventAsync.press(bookButton);
+
+  expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
+});
+
+async function closeDuringSave() {
+  const { server } = await renderBooking();
+  const releaseRequests = server.holdRequests('POST /orders/:id/book');
+
+  await pressButton('Save');
+  await pressButton('Close');
+  await screen.findByRole('heading', { name: 'Orders' });
+  return { server, releaseRequests };
+}
+
+test('a save that ends after the screen was closed does not navigate', async () => {
+  const { releaseRequests } = await closeDuringSave();
+
+  await act(async () => releaseRequests());
+
+  await screen.findByText(/^ABC123 is booked for/);
+  expect(screen.getByRole('heading', { name: 'Orders' })).toBeOnTheScreen();
+});
+
+test('a save that fails after the screen was closed is reported', async () => {
+  const { server, releaseRequests } = await closeDuringSave();
+  server.injectFault('POST /orders/:id/book', 'unavailable');
+
+  await act(async () => releaseRequests());
+
+  expect(await screen.findByText('Needs connection')).toBeOnTheScreen();
+});
+
+test('an order that has started cannot be booked', async () => {
+  const order = buildOrder({ status: 'in_progress' });
+
+  await renderApp({ initialUrl: `/orders/${order.id}/book`, orders: [order] });
+
+  expect(await screen.findByText('This order cannot be booked now')).toBeOnTheScreen();
+});
+
+test.each(FONT_SCALES)('every control is accessible at font scale %d', async (fontScale) => {
+  setFontScale(fontScale);
   await renderBooking();
 
   expectAccessibleControls();

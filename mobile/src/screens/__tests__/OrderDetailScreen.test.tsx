@@ -8,8 +8,11 @@ import {
   COLLEAGUE,
   DETAILING,
   expectAccessibleControls,
+  FONT_SCALES,
+  freezeTimers,
   pressButton,
   renderApp,
+  setFontScale,
 } from '@prepline/mobile/testing';
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
@@ -20,8 +23,6 @@ const OPEN_ITEM = {
   completedAt: null,
   completedByName: null,
 };
-
-afterEach(() => jest.useRealTimers());
 
 function renderDetail(order, options = {}) {
   return renderApp({ initialUrl: `/orders/${order.id}`, orders: [order], ...options });
@@ -57,10 +58,20 @@ test("Refresh shows a colleague's change", async () => {
 
 test('Finish does not take the second tap of a double tap on Resume', async () => {
   await renderDetail(buildOrder({ status: 'paused' }));
-  const resumeButton = await screen.findByRole('button', { name: 'Resume' });
-  jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick', 'queueMicrotask'] });
+  const resumeButton = await screen.findByRole('button', { name: 'Resume', disabled: false });
+  freezeTimers();
 
   await fireEventAsync.press(resumeButton);
+
+  expect(screen.getByRole('button', { name: 'Finish' })).toBeDisabled();
+});
+
+test('Finish does not take the second tap of a double tap on the row', async () => {
+  await renderApp({ orders: [buildOrder({ status: 'in_progress' })] });
+  const row = await screen.findByRole('button', { name: /^ABC123, / });
+  freezeTimers();
+
+  await fireEventAsync.press(row);
 
   expect(screen.getByRole('button', { name: 'Finish' })).toBeDisabled();
 });
@@ -119,7 +130,45 @@ test('an unknown order is not found', async () => {
   expect(await screen.findByText('Not found')).toBeOnTheScreen();
 });
 
-test('every control is accessible', async () => {
+test('Book after a colleague has booked shows the conflict message', async () => {
+  const order = buildOrder();
+  const { server } = await renderDetail(order);
+  await screen.findByRole('button', { name: 'Book' });
+  const booking = {
+    bookedStart: '2027-01-14T08:00:00.000Z',
+    bookedMinutes: 60,
+    version: order.version,
+  };
+  await act(async () => server.requestAs(COLLEAGUE.id, `POST /orders/${order.id}/book`, booking));
+  await screen.findByText('Changed by Erik Holm.');
+
+  await pressButton('Book');
+
+  expect(await screen.findByText('Order was changed by someone else')).toBeOnTheScreen();
+});
+
+test("a colleague's note appears without a refresh", async () => {
+  const order = buildOrder({ status: 'in_progress' });
+  const { server } = await renderDetail(order);
+  await screen.findByRole('button', { name: 'View all' });
+  const note = { id: randomUUID(), text: 'Keys are in the office.', photoIds: [] };
+
+  await act(async () => server.requestAs(COLLEAGUE.id, `POST /orders/${order.id}/notes`, note));
+
+  expect(await screen.findByText('Keys are in the office.')).toBeOnTheScreen();
+});
+
+test('the current step of a flow that a link opened leads to its order', async () => {
+  const order = buildOrder();
+  await renderDetail(order, { initialUrl: `/orders/${order.id}/flow` });
+
+  await pressButton(/^Step 1/);
+
+  expect(await screen.findByRole('heading', { name: 'Work order' })).toBeOnTheScreen();
+});
+
+test.each(FONT_SCALES)('every control is accessible at font scale %d', async (fontScale) => {
+  setFontScale(fontScale);
   await renderDetail(buildOrder({ status: 'paused', checklist: [OPEN_ITEM] }));
   await screen.findByRole('button', { name: 'View all' });
 

@@ -3,11 +3,15 @@ import {
   buildVehicle,
   COLLEAGUE,
   expectAccessibleControls,
+  FONT_SCALES,
+  freezeTimers,
+  leaveAndReturnToApp,
   pressButton,
   renderApp,
   setConnected,
+  setFontScale,
 } from '@prepline/mobile/testing';
-import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
 import * as plateModule from '@/components/vehicles/Plate';
 
@@ -159,7 +163,44 @@ test('a change to one order re-renders one row', async () => {
   renderPlate.mockRestore();
 });
 
-test('every control is accessible', async () => {
+test("another row's Start does not take the second tap of a double tap", async () => {
+  const orders = ['ABC123', 'DEF456'].map((regNo) =>
+    buildOrder({ status: 'ready', vehicle: buildVehicle({ regNo }), ...BOOKING }),
+  );
+  await renderApp({ orders });
+  const startButton = await screen.findByRole('button', { name: 'Start DEF456' });
+  freezeTimers();
+
+  await fireEventAsync.press(startButton);
+
+  expect(screen.getByRole('button', { name: 'Start ABC123' })).toBeDisabled();
+});
+
+test('the confirmation does not take the second tap of a double tap on Finish', async () => {
+  await renderApp({ orders: [buildOrder({ status: 'in_progress' })] });
+  const finishButton = await screen.findByRole('button', { name: 'Finish ABC123' });
+  freezeTimers();
+
+  await act(async () => void fireEvent.press(finishButton));
+
+  expect(screen.getByTestId('touch-blocker')).toBeOnTheScreen();
+});
+
+test('the empty message returns when the last done order is older than 7 days', async () => {
+  const order = buildOrder({ status: 'checked_out', closedAt: '2027-01-06T10:00:00.000Z' });
+  await renderApp({ orders: [order] });
+  await findRow();
+  await setConnected(false);
+  const nowSpy = jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 2 * 60 * 60 * 1000);
+
+  await leaveAndReturnToApp();
+  nowSpy.mockRestore();
+
+  expect(await screen.findByText('No work orders for your stations yet')).toBeOnTheScreen();
+});
+
+test.each(FONT_SCALES)('every control is accessible at font scale %d', async (fontScale) => {
+  setFontScale(fontScale);
   await renderApp({ orders: [buildOrder()] });
   await findRow();
 

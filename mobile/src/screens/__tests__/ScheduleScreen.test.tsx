@@ -1,10 +1,12 @@
 import {
   buildOrder,
   expectAccessibleControls,
+  FONT_SCALES,
   leaveAndReturnToApp,
   pressButton,
   renderApp,
   setConnected,
+  setFontScale,
 } from '@prepline/mobile/testing';
 import { screen } from '@testing-library/react-native';
 
@@ -63,7 +65,8 @@ test('returning to the app after midnight shows the new day', async () => {
   expect(await screen.findByText('Thursday 14 January')).toBeOnTheScreen();
 });
 
-test('every control is accessible', async () => {
+test.each(FONT_SCALES)('every control is accessible at font scale %d', async (fontScale) => {
+  setFontScale(fontScale);
   await renderSchedule();
   await pressButton('Next day');
 

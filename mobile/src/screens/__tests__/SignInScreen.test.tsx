@@ -47,6 +47,17 @@ test('a code pasted over a wrong one replaces it', async () => {
   expect(await screen.findByRole('heading', { name: 'Orders' })).toBeOnTheScreen();
 });
 
+test('a digit typed after a wrong code starts a new code', async () => {
+  await renderApp({ user: null });
+  await requestCode();
+  await enterCode('000000');
+  await screen.findByText('Wrong code');
+
+  await enterCode('0000004');
+
+  expect(screen.getByLabelText('Code from your e-mail')).toHaveDisplayValue('4');
+});
+
 test('a new code can be requested', async () => {
   const { server } = await renderApp({ user: null });
   await requestCode();

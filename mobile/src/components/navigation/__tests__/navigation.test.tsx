@@ -1,4 +1,11 @@
-import { buildOrder, COORDINATOR, pressButton, renderApp, WORKER } from '@prepline/mobile/testing';
+import {
+  buildOrder,
+  COORDINATOR,
+  leaveAndReturnToApp,
+  pressButton,
+  renderApp,
+  WORKER,
+} from '@prepline/mobile/testing';
 import { act, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter, Platform } from 'react-native';
 
@@ -42,6 +49,37 @@ test("the platform's back gesture closes a sheet and keeps its screen", async ()
 
   expect(screen.queryByRole('button', { name: 'Move car' })).toBeNull();
   expect(screen.getByRole('heading', { name: 'Work order' })).toBeOnTheScreen();
+});
+
+test('an open confirmation closes when the session ends', async () => {
+  const { server } = await renderApp({ orders: [buildOrder({ status: 'in_progress' })] });
+  await pressButton('Finish ABC123');
+  await screen.findByText('Finish ABC123?');
+  for (const pattern of ['GET /orders', 'POST /auth/refresh'])
+    server.injectFault(pattern, 'unauthorized', { times: Infinity });
+
+  await leaveAndReturnToApp();
+
+  await screen.findByRole('button', { name: 'Send code' });
+  expect(screen.queryByText('Finish ABC123?')).toBeNull();
+});
+
+test('Back from an order that a link opened leads to Orders', async () => {
+  const order = buildOrder();
+  await renderApp({ initialUrl: `/orders/${order.id}`, orders: [order] });
+  await screen.findByRole('button', { name: 'View all' });
+
+  await pressButton('Back');
+
+  expect(await screen.findByRole('heading', { name: 'Orders' })).toBeOnTheScreen();
+});
+
+test('a link to an order leads to sign-in without a session', async () => {
+  const order = buildOrder();
+
+  await renderApp({ initialUrl: `/orders/${order.id}`, orders: [order], user: null });
+
+  expect(await screen.findByRole('button', { name: 'Send code' })).toBeOnTheScreen();
 });
 
 test('Try again recovers from a screen that threw', async () => {

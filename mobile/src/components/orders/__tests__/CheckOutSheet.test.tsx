@@ -1,11 +1,12 @@
 import {
   buildOrder,
+  COLLEAGUE,
   expectAccessibleControls,
   pressButton,
   renderApp,
   setConnected,
 } from '@prepline/mobile/testing';
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { act, fireEventAsync, screen } from '@testing-library/react-native';
 
 async function openCheckOut() {
   const app = await renderApp({ orders: [buildOrder({ status: 'in_progress' })] });
@@ -50,6 +51,30 @@ test('a location of 61 characters is refused with its limit', async () => {
 
   expect(screen.getByText('Use at most 60 characters')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Check out' })).toBeDisabled();
+});
+
+test('closing with a typed location asks first', async () => {
+  await openCheckOut();
+  await fireEventAsync.changeText(screen.getByLabelText('Somewhere else'), 'Behind the gate');
+
+  await pressButton('Close');
+
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+test("a colleague's check-out closes the sheet with the conflict message", async () => {
+  const order = buildOrder({ status: 'done' });
+  const { server } = await renderApp({ orders: [order] });
+  await pressButton('Check out ABC123');
+  await screen.findByRole('radio', { name: 'Lift 2' });
+  const checkOut = { locationText: 'Lift 2', version: order.version };
+
+  await act(async () =>
+    server.requestAs(COLLEAGUE.id, `POST /orders/${order.id}/checkout`, checkOut),
+  );
+
+  expect(await screen.findByText('Order was changed by someone else')).toBeOnTheScreen();
+  expect(screen.queryByText('Where is the car parked?')).toBeNull();
 });
 
 test('the screen below is hidden from screen readers', async () => {
