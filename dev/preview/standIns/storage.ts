@@ -6,12 +6,17 @@ const STORAGE_PREFIX = 'storage.';
 const PENDING_SIGN_OUTS_KEY = 'keychain.pendingSignOuts';
 
 export function createStorage(settings: PreviewSettings): KeyValueStorage {
+  function writeValue(key: string, value: string): void {
+    if (settings.storage === 'full') throw new Error(`Cannot write ${key}: the storage is full`);
+    localStorage.setItem(STORAGE_PREFIX + key, value);
+  }
+
   return {
     getItem: async (key) => localStorage.getItem(STORAGE_PREFIX + key),
+    setItem: async (key, value) => writeValue(key, value),
 
-    async setItem(key, value) {
-      if (settings.storage === 'full') throw new Error(`Cannot write ${key}: the storage is full`);
-      localStorage.setItem(STORAGE_PREFIX + key, value);
+    async multiSet(entries) {
+      for (const [key, value] of entries) writeValue(key, value);
     },
 
     removeItem: async (key) => localStorage.removeItem(STORAGE_PREFIX + key),

@@ -41,6 +41,10 @@ export class MemoryDevice {
   capacityBytes = MAX_TOTAL_BYTES;
   /** Makes the writes to matching keys fail. */
   refusedKeyPattern: RegExp | null = null;
+  /** Makes every operation on the key-value storage fail. */
+  isStorageBroken = false;
+  /** Runs after each operation on storage, the keychain or a photo file. */
+  onOperation: (() => void) | null = null;
   refreshToken: string | null = null;
   pendingSignOuts: string[] = [];
   isKeychainLocked = false;
@@ -65,7 +69,11 @@ export class MemoryDevice {
   createAdapters(apiUrl: string, killSignal: AbortSignal): ServiceAdapters {
     const runOperation: RunOperation = async (operation) => {
       await setImmediate();
-      return killSignal.aborted ? new Promise(() => undefined) : operation();
+      if (killSignal.aborted) return new Promise(() => undefined);
+
+      const result = operation();
+      this.onOperation?.();
+      return result;
     };
 
     return {
@@ -104,10 +112,18 @@ export class MemoryDevice {
     this.writtenKeys.push(key);
   }
 
-  private createStorage(runOperation: RunOperation): KeyValueStorage {
+  private createStorage(runDeviceOperation: RunOperation): KeyValueStorage {
+    const runOperation: RunOperation = (operation) =>
+      runDeviceOperation(() => {
+        if (this.isStorageBroken) throw new Error('The storage cannot be opened');
+        return operation();
+      });
+
     return {
       getItem: (key) => runOperation(() => this.values.get(key) ?? null),
       setItem: (key, value) => runOperation(() => this.writeValue(key, value)),
+      multiSet: (entries) =>
+        runOperation(() => entries.forEach(([key, value]) => this.writeValue(key, value))),
       removeItem: (key) => runOperation(() => void this.values.delete(key)),
       multiRemove: (keys) => runOperation(() => keys.forEach((key) => this.values.delete(key))),
       getAllKeys: () => runOperation(() => [...this.values.keys()]),

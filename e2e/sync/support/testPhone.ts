@@ -56,6 +56,22 @@ export class TestPhone {
     this.services.stop();
   }
 
+  /** Resolves when the app has been killed, right after that many operations on the device. */
+  killAfterOperations(operationCount: number): Promise<void> {
+    let remainingCount = operationCount;
+
+    return new Promise((resolve) => {
+      this.device.onOperation = () => {
+        remainingCount -= 1;
+        if (remainingCount > 0) return;
+
+        this.device.onOperation = null;
+        this.killApp();
+        resolve();
+      };
+    });
+  }
+
   async restartApp(): Promise<void> {
     this.killApp();
     await this.launchApp();

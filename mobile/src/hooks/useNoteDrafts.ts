@@ -25,7 +25,7 @@ export function useInitialDraft(detail: DisplayedDetail): NoteDraft | null {
   const [draft, setDraft] = useState<NoteDraft | null>(null);
 
   const handleRead = useEffectEvent((storedDraft: NoteDraft | null) => {
-    // The app can be killed after queueing a note and before removing its draft.
+    // The removal of a posted draft can fail, and a late keystroke can write it again.
     const isPosted = detail.notes.some((note) => note.id === storedDraft?.id);
     setDraft(storedDraft && !isPosted ? storedDraft : drafts.createDraft());
   });

@@ -1,11 +1,14 @@
 import { hasNoteContent, MAX_NOTE_PHOTO_COUNT } from '@prepline/contract';
 
 import type { DeviceAdapters } from '@/device/adapters';
+import type { KeyValueStorage } from '@/device/storage';
+import type { OutboxItem } from '@/lib/outboxItems';
 import { ignoreError } from '@/lib/taskQueues';
 
 import { getUserStorageKey } from './storageKeys';
 import { decodeStoredValue, encodeStoredValue } from './storedValues';
 
+/** A new version needs a migration in `readStoredDraft`: drafts exist only on this phone. */
 const DRAFT_FORMAT_VERSION = 1;
 
 export interface NoteDraft {
@@ -36,21 +39,39 @@ type NoteDraftAdapters = Pick<
   'storage' | 'photoFiles' | 'photoPicker' | 'createId'
 >;
 
+function getDraftKey(userId: string, orderId: string): string {
+  return getUserStorageKey(userId, 'draft', `note:${orderId}`);
+}
+
+async function readStoredDraft(storage: KeyValueStorage, key: string): Promise<NoteDraft | null> {
+  return decodeStoredValue(DRAFT_FORMAT_VERSION, await storage.getItem(key));
+}
+
+/**
+ * Removes the drafts of an app that was killed right after queueing their notes. The server would
+ * take an edit of such a draft for a retry, and ignore it.
+ */
+export async function removePostedDrafts(
+  storage: KeyValueStorage,
+  userId: string,
+  outboxItems: readonly OutboxItem[],
+): Promise<void> {
+  for (const note of outboxItems.filter((item) => item.kind === 'note')) {
+    const key = getDraftKey(userId, note.orderId);
+    if ((await readStoredDraft(storage, key))?.id === note.id) await storage.removeItem(key);
+  }
+}
+
 export function createNoteDrafts(adapters: NoteDraftAdapters, userId: string): NoteDrafts {
   const { storage, photoFiles, photoPicker } = adapters;
   const pickingOrderKey = getUserStorageKey(userId, 'draft', 'pickingOrderId');
-
-  function getDraftKey(orderId: string): string {
-    return getUserStorageKey(userId, 'draft', `note:${orderId}`);
-  }
 
   function createDraft(): NoteDraft {
     return { id: adapters.createId(), text: '', photoIds: [] };
   }
 
   async function readDraft(orderId: string): Promise<NoteDraft | null> {
-    const text = await storage.getItem(getDraftKey(orderId));
-    const draft = decodeStoredValue<NoteDraft>(DRAFT_FORMAT_VERSION, text);
+    const draft = await readStoredDraft(storage, getDraftKey(userId, orderId));
     if (!draft) return null;
 
     // A photo that was removed while the storage was full is still listed.
@@ -59,12 +80,15 @@ export function createNoteDrafts(adapters: NoteDraftAdapters, userId: string): N
   }
 
   function removeDraft(orderId: string): Promise<void> {
-    return storage.removeItem(getDraftKey(orderId));
+    return storage.removeItem(getDraftKey(userId, orderId));
   }
 
   function writeDraft(orderId: string, draft: NoteDraft): Promise<void> {
     if (!hasNoteContent(draft.text, draft.photoIds.length)) return removeDraft(orderId);
-    return storage.setItem(getDraftKey(orderId), encodeStoredValue(DRAFT_FORMAT_VERSION, draft));
+    return storage.setItem(
+      getDraftKey(userId, orderId),
+      encodeStoredValue(DRAFT_FORMAT_VERSION, draft),
+    );
   }
 
   async function importPhoto(sourceUri: string): Promise<string> {
@@ -88,7 +112,7 @@ export function createNoteDrafts(adapters: NoteDraftAdapters, userId: string): N
       try {
         return await pick();
       } finally {
-        await storage.removeItem(pickingOrderKey);
+        await storage.removeItem(pickingOrderKey).catch(ignoreError);
       }
     },
 

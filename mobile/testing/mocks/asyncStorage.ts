@@ -9,6 +9,13 @@ function countBytesWith(key: string, value: string): number {
   return [...rows].flat().reduce((total, text) => total + Buffer.byteLength(text), 0);
 }
 
+function writeRow(key: string, value: string): void {
+  if (deviceState.isDiskFull || countBytesWith(key, value) > MAX_TOTAL_BYTES) {
+    throw new Error('database or disk is full (code 13 SQLITE_FULL)');
+  }
+  deviceState.storage.set(key, value);
+}
+
 export default {
   async getItem(key: string) {
     const value = deviceState.storage.get(key) ?? null;
@@ -19,11 +26,11 @@ export default {
     return value;
   },
 
-  async setItem(key: string, value: string) {
-    if (deviceState.isDiskFull || countBytesWith(key, value) > MAX_TOTAL_BYTES) {
-      throw new Error('database or disk is full (code 13 SQLITE_FULL)');
-    }
-    deviceState.storage.set(key, value);
+  setItem: async (key: string, value: string) => writeRow(key, value),
+
+  async multiSet(entries: [string, string][]) {
+    if (entries.length === 0) throw new Error('multiSet requires at least one entry');
+    for (const [key, value] of entries) writeRow(key, value);
   },
 
   async removeItem(key: string) {

@@ -1,7 +1,7 @@
 import type { DeviceAdapters } from '@/device/adapters';
 import type { DeliveryStatus, NewOutboxItem, OutboxItem } from '@/lib/outboxItems';
 import { RequestError } from '@/lib/requestError';
-import { createSerialQueue } from '@/lib/taskQueues';
+import { createSerialQueue, ignoreError } from '@/lib/taskQueues';
 
 import { createSessionEndedError } from '../api/errors';
 import type { OutboxState, StateStore } from '../state';
@@ -52,12 +52,19 @@ export function createOutboxStorage(options: OutboxStorageOptions): OutboxStorag
     options.outboxStore.setState({ items });
   }
 
-  async function writeItem(item: OutboxItem): Promise<void> {
+  /** Uses one storage call, so that a killed app never finds a note without its photos. */
+  async function writeItems(writtenItems: OutboxItem[]): Promise<void> {
+    const entries = writtenItems.map(
+      (item) => [prefix + item.id, encodeStoredValue(OUTBOX_FORMAT_VERSION, item)] as const,
+    );
+
     try {
-      await storage.setItem(prefix + item.id, encodeStoredValue(OUTBOX_FORMAT_VERSION, item));
+      await storage.multiSet(entries);
     } catch (cause) {
-      if (await options.evictCacheEntry()) return writeItem(item);
-      throw new RequestError('storage_full', `Outbox item ${item.id} was not stored`, { cause });
+      if (await options.evictCacheEntry()) return writeItems(writtenItems);
+
+      const itemIds = writtenItems.map((item) => item.id).join(', ');
+      throw new RequestError('storage_full', `Outbox items ${itemIds} were not stored`, { cause });
     }
   }
 
@@ -85,11 +92,13 @@ export function createOutboxStorage(options: OutboxStorageOptions): OutboxStorag
           wasOffline: options.isOffline(),
           sentRevision: null,
         }));
+      if (addedItems.length === 0) return;
 
       try {
-        for (const item of addedItems) await writeItem(item);
+        await writeItems(addedItems);
       } catch (error) {
-        await storage.multiRemove(addedItems.map((item) => prefix + item.id));
+        // On a full disk, iOS removes the keys from memory and then rejects.
+        await storage.multiRemove(addedItems.map((item) => prefix + item.id)).catch(ignoreError);
         throw error;
       }
       publishItems([...items, ...addedItems]);
@@ -101,12 +110,12 @@ export function createOutboxStorage(options: OutboxStorageOptions): OutboxStorag
 
       const changedItem = { ...item, ...changes };
       // A full disk must not stop the queue. The older stored state at worst repeats a request.
-      await writeItem(changedItem).catch((error: unknown) => crashReporter.recordError(error));
+      await writeItems([changedItem]).catch((error: unknown) => crashReporter.recordError(error));
       publishItems(items.map((other) => (other === item ? changedItem : other)));
     },
 
     async removeItem(item) {
-      // The file goes first: without its item, nothing would ever delete it.
+      // The file goes first: on a full disk, iOS cannot remove a key until there is room.
       if (item.kind === 'photo') await photoFiles.deletePhoto(item.id);
       await storage.removeItem(prefix + item.id);
       publishItems(items.filter(({ id }) => id !== item.id));

@@ -6,6 +6,7 @@ import { hasErrorCode, isConnectionError, type RequestError } from '@/lib/reques
 import { createCoalescedTask, ignoreError } from '@/lib/taskQueues';
 
 import { createApi, type Api } from '../api/createApi';
+import { removePostedDrafts } from '../noteDrafts';
 import { queryKeys } from '../queryKeys';
 import type { ServiceAdapters } from '../serviceAdapters';
 import type { SessionClient } from '../session/sessionClient';
@@ -178,6 +179,7 @@ export function createUserSync(options: UserSyncOptions): UserSync {
       orderCache.restoreList(entries);
       detailCache.restoreDetails(entries);
       querySync.restoreQueries(entries);
+      await removePostedDrafts(adapters.storage, userId, outbox.getItems());
     },
 
     async waitUntilIdle() {
