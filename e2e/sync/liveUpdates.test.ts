@@ -136,6 +136,18 @@ describe('without the socket', () => {
     await expect.poll(() => phone.getOrder(order).status).toBe('paused');
   });
 
+  test('the next poll corrects a wrong report of no connection', async () => {
+    controlPolling();
+    const { phone, order } = await startScenario(server);
+    phone.device.isConnected.setValue(false);
+    await phone.addNote(order);
+
+    phone.device.isConnected.value = true;
+    vi.advanceTimersByTime(POLL_INTERVAL_MS);
+
+    await expect.poll(() => phone.getUnsentItems()).toEqual([]);
+  });
+
   test('a burst of sync requests during one sync causes one more', async () => {
     controlPolling();
     const { phone } = await startScenario(server);

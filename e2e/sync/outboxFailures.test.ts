@@ -101,6 +101,7 @@ describe('attempts', () => {
     ['network errors', 'lost_request', 'network'],
     ['500s', { status: 500 }, 'internal'],
     ['pages from a captive portal', { status: 200, body: '<html>' }, 'network'],
+    ['404s from a proxy', { status: 404, body: '<html>' }, 'network'],
   ])('five %s make the item failed', async (_name, fault, failureCode) => {
     const { phone, order } = await startScenario(server);
     phone.proxy.injectFault(NOTE_ROUTE, fault);
@@ -194,6 +195,17 @@ describe('a failed item', () => {
 
     phone.setConnected(false);
     phone.setConnected(true);
+
+    await expect.poll(() => phone.getUnsentItems()).toEqual([]);
+  });
+
+  test('starts again when the connection returned while the app was suspended', async () => {
+    const { phone } = await startWithFailedNote();
+    phone.device.isForeground.setValue(false);
+    phone.device.isConnected.setValue(false);
+
+    phone.device.isConnected.value = true;
+    phone.device.isForeground.setValue(true);
 
     await expect.poll(() => phone.getUnsentItems()).toEqual([]);
   });

@@ -46,6 +46,16 @@ describe('token refresh', () => {
     },
   );
 
+  test("a proxy's 401 for the refresh keeps the session", async () => {
+    const { phone } = await startScenario(server);
+    server.clock.advanceTime({ minutes: 16 });
+    phone.proxy.injectFault(REFRESH_ROUTE, { status: 401, body: '<html>' });
+
+    const request = phone.services.api.me.getProfile();
+
+    await expect(request).rejects.toMatchObject({ code: 'network' });
+  });
+
   test('a 401 from the refresh ends the session as expired', async () => {
     const { phone, worker, coordinator } = await startScenario(server);
     await coordinator.api.send('DELETE', `/admin/members/${worker.id}`);
@@ -109,6 +119,24 @@ describe('launch', () => {
     await phone.restartApp();
 
     expect(phone.services.sessionStore.getState().user?.id).toBe(worker.id);
+  });
+
+  test('storage that fails after the user is read does not stop the launch', async () => {
+    const { phone, order } = await startScenario(server);
+    phone.device.onOperation = () => void (phone.device.isStorageBroken = true);
+
+    await phone.restartApp();
+    await phone.services.syncOrders();
+
+    expect(phone.getOrderIds()).toEqual([order.id]);
+  });
+
+  test('stopped services report restoring, so that no screen uses the aborted session', async () => {
+    const { phone } = await startScenario(server);
+
+    phone.services.stop();
+
+    expect(getStatus(phone)).toBe('restoring');
   });
 
   test('services that are stopped and started again keep the session', async () => {

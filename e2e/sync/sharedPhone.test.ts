@@ -145,3 +145,22 @@ describe('a colleague on the same phone', () => {
       .toMatchObject([{ data: { orderId: order.id } }]);
   });
 });
+
+describe('a sign-out that could not remove the stored user', () => {
+  test("never lets that user's note be sent with the next user's token", async () => {
+    const { phone, order, worker, coordinator } = await startScenario(server);
+    phone.setConnected(false);
+    await phone.addNote(order);
+    const storedUser = phone.device.values.get('session:user')!;
+    await phone.services.session.signOut();
+    phone.device.values.set('session:user', storedUser);
+    phone.device.refusedKeyPattern = /^session:user$/;
+    phone.setConnected(true);
+
+    await Promise.allSettled([phone.signIn(coordinator)]);
+    await phone.restartApp();
+    await phone.drainOutbox();
+
+    expect((await getOrderDetail(worker, order)).notes).toEqual([]);
+  });
+});

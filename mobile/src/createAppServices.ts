@@ -95,10 +95,11 @@ export function createAppServices<Adapters extends ServiceAdapters>(
       onConflict: (conflict) => conflictListeners.forEach((listener) => listener(conflict)),
     });
 
-    await userSync.restore();
+    // Without its stored data the app still works online; a rejection would keep the splash screen.
+    await userSync.restore().catch((error: unknown) => adapters.crashReporter.recordError(error));
     if (client.signal.aborted) return;
 
-    scheduler = createSyncScheduler({ ...shared, userSync, refreshUser });
+    scheduler = createSyncScheduler({ ...shared, userSync, refreshUser, readNetworkState });
     scheduler.handleNetworkChange();
   }
 
@@ -128,7 +129,8 @@ export function createAppServices<Adapters extends ServiceAdapters>(
   }
 
   async function readNetworkState(): Promise<void> {
-    connectionStore.setState({ isDeviceConnected: await network.getIsConnected() });
+    const isConnected = await network.getIsConnected();
+    if (isConnected !== isDeviceConnected()) handleNetworkChange(isConnected);
   }
 
   function handleNetworkChange(isConnected: boolean): void {

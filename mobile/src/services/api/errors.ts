@@ -3,11 +3,15 @@ import { isAxiosError } from 'axios';
 
 import { RequestError, type FailureCode } from '@/lib/requestError';
 
-/** The codes of responses without an error body, such as a proxy's. */
+/**
+ * The codes of responses without an error body, which come from a proxy or a Wi-Fi portal. Their
+ * 401, 403 and 404 say nothing about the session or the order.
+ */
 const CODES_BY_STATUS: Record<number, FailureCode> = {
-  401: 'unauthorized',
-  403: 'forbidden',
-  404: 'not_found',
+  401: 'network',
+  403: 'network',
+  404: 'network',
+  407: 'network',
   408: 'network',
   413: 'too_large',
   429: 'rate_limited',

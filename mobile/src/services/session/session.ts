@@ -84,9 +84,15 @@ export function createSession(options: SessionOptions): SessionController {
     return client;
   }
 
-  async function storeUser(user: User): Promise<void> {
-    const text = encodeStoredValue(USER_FORMAT_VERSION, user);
-    await storage.setItem(SESSION_USER_KEY, text).catch(reportError);
+  function storeUser(user: User): Promise<void> {
+    return storage.setItem(SESSION_USER_KEY, encodeStoredValue(USER_FORMAT_VERSION, user));
+  }
+
+  /** In this order, no kill or failure leaves one user's token stored beside another user. */
+  async function storeSession({ user, refreshToken }: SignInResult): Promise<void> {
+    await tokenStore.deleteRefreshToken();
+    await storeUser(user);
+    await tokenStore.writeRefreshToken(refreshToken);
   }
 
   async function beginSession(user: User, client: SessionClient): Promise<void> {
@@ -119,16 +125,15 @@ export function createSession(options: SessionOptions): SessionController {
     });
   }
 
-  function signIn({ token, refreshToken, user }: SignInResult): Promise<void> {
+  function signIn(result: SignInResult): Promise<void> {
     return enqueueTransition(async () => {
       // A second tap on Sign in must not replace the session that the first has opened.
       if (activeClient) return;
 
-      await tokenStore.writeRefreshToken(refreshToken).catch((cause: unknown) => {
-        throw new RequestError('storage_full', 'The refresh token was not stored', { cause });
+      await storeSession(result).catch((cause: unknown) => {
+        throw new RequestError('storage_full', 'The session was not stored', { cause });
       });
-      await storeUser(user);
-      await beginSession(user, openClient(token));
+      await beginSession(result.user, openClient(result.token));
       void pendingSignOuts.sendAll();
     });
   }
@@ -163,7 +168,7 @@ export function createSession(options: SessionOptions): SessionController {
       .getProfile()
       .catch(() => null);
 
-    if (user) await storeUser(user);
+    if (user) await storeUser(user).catch(reportError);
     return user;
   }
 
@@ -179,7 +184,7 @@ export function createSession(options: SessionOptions): SessionController {
       await enqueueTransition(async () => {
         if (signal.aborted || !hasChanged) return;
         sessionStore.setState({ user });
-        await storeUser(user);
+        await storeUser(user).catch(reportError);
       });
     });
   }
@@ -209,6 +214,8 @@ export function createSession(options: SessionOptions): SessionController {
     suspend() {
       isSuspended = true;
       void activeClient?.close();
+      // Android can remount the root in a running process. Its screens must wait for `restore`.
+      sessionStore.setState({ status: 'restoring' });
     },
   };
 }

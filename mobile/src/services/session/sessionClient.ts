@@ -52,7 +52,7 @@ export function createSessionClient(options: SessionClientOptions): SessionClien
       if (refreshToken !== null) return await authApi.refreshTokens(refreshToken);
     } catch (cause) {
       const error = toRequestError(cause);
-      if (error.status !== 401) throw new TokenRefreshError(error);
+      if (error.code !== 'unauthorized') throw new TokenRefreshError(error);
     }
 
     if (!signal.aborted) options.onExpired();

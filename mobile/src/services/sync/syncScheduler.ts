@@ -15,6 +15,7 @@ interface SyncSchedulerOptions {
   connectionStore: StateStore<ConnectionState>;
   ordersStore: StateStore<OrdersState>;
   refreshUser(): void;
+  readNetworkState(): Promise<void>;
 }
 
 /** Decides when one session syncs. */
@@ -39,7 +40,13 @@ export function createSyncScheduler(options: SyncSchedulerOptions): SyncSchedule
   }
 
   function pollServer(): void {
-    if (!isActive()) return;
+    if (!adapters.lifecycle.isForeground()) return;
+
+    // No event corrects a wrong reading, which would otherwise pause the outbox indefinitely.
+    if (!connectionStore.getState().isDeviceConnected) {
+      options.readNetworkState().catch(ignoreError);
+      return;
+    }
 
     // Images send the access token by themselves, so it must be renewed without a request too.
     client.getAccessToken().catch(ignoreError);
