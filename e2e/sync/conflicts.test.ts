@@ -101,3 +101,17 @@ describe('stale status changes made offline', () => {
     expect(phone.getUnsentItems()).toMatchObject([{ action: 'resume' }]);
   });
 });
+
+test('a change made online that meets its conflict minutes later stays in Unsent', async () => {
+  const { phone, order, coordinator } = await startScenario(server);
+  const hold = phone.proxy.holdRequests('POST /orders/:id/notes');
+  await phone.addNote(order);
+  await phone.changeStatus(order, 'finish');
+
+  await changeStatus(coordinator, order, 'pause');
+  phone.device.clock.advanceTime({ minutes: 5 });
+  hold.release();
+  await phone.drainOutbox();
+
+  expect(phone.getUnsentItems()).toMatchObject([{ action: 'finish', state: 'not_applied' }]);
+});

@@ -79,6 +79,17 @@ describe('the list', () => {
     expect(phone.getOrderIds()).toEqual([]);
   });
 
+  test('gets its closed orders back when a clock that was ahead is corrected', async () => {
+    const { phone, order } = await startScenario(server, { status: 'done' });
+    phone.device.clock.advanceTime({ years: 1 });
+    await phone.syncAndSave();
+
+    phone.device.clock.resetTime();
+    await phone.services.syncOrders();
+
+    expect(phone.getOrderIds()).toEqual([order.id]);
+  });
+
   test('keeps the identity of an order that a sync did not change', async () => {
     const { phone, order, fixture, facility } = await startScenario(server);
     const shownOrder = phone.getOrder(order);

@@ -50,9 +50,12 @@ export function createOrderCache(options: OrderCacheOptions): OrderCache {
   }
 
   async function fetchChanges(): Promise<{ isFullSync: boolean }> {
-    if (isFullSyncRequested) cursor = null;
+    const { orders: ordersAtRequest, savedAt } = ordersStore.getState();
+    // A clock that was ahead has pruned closed orders too early, and no delta repeats them.
+    const wasClockAhead = savedAt !== null && savedAt > clock.getTime();
+
+    if (isFullSyncRequested || wasClockAhead) cursor = null;
     isFullSyncRequested = false;
-    const ordersAtRequest = ordersStore.getState().orders;
 
     const response = await ordersApi.listOrders(cursor ?? undefined).catch((error: unknown) => {
       const orders = pruneClosedOrders(ordersStore.getState().orders, clock.getTime());

@@ -1,4 +1,5 @@
 import type { Order } from '@prepline/contract';
+import { differenceInSeconds } from 'date-fns';
 
 import type { DeviceAdapters } from '@/device/adapters';
 import {
@@ -28,6 +29,9 @@ const PAUSING_CODES: FailureCode[] = [
   'rate_limited',
   'unavailable',
 ];
+
+/** After this long the user has moved on, and a brief conflict message would go unnoticed. */
+const LATE_CONFLICT_SECONDS = 60;
 
 export interface OutboxSenderOptions {
   adapters: Pick<DeviceAdapters, 'clock'>;
@@ -79,10 +83,11 @@ export function createOutboxSender(options: OutboxSenderOptions): OutboxSender {
   function dropConflictingChanges(item: OutboxItem): Promise<void> {
     return outboxStorage.runExclusively(async (writer) => {
       const changes = [item, ...getDependentItems(outboxStorage.getItems(), item)];
+      const isLate = differenceInSeconds(clock.getTime(), item.occurredAt) > LATE_CONFLICT_SECONDS;
 
       // Last first: after a crash here, no change is left without the one that it follows.
       for (const change of changes.reverse()) {
-        if (item.wasOffline || change.wasOffline) {
+        if (isLate || item.wasOffline || change.wasOffline) {
           const failureCode = 'version_conflict';
           await writer.updateItem(change.id, { state: 'not_applied', failureCode });
         } else {
