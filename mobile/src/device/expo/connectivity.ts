@@ -12,7 +12,16 @@ export const network: NetworkMonitor = {
   getIsConnected: async () => isConnected(await Network.getNetworkStateAsync()),
 
   onChange(listener) {
-    const subscription = Network.addNetworkStateListener((state) => listener(isConnected(state)));
+    let lastState: Network.NetworkState | null = null;
+
+    const subscription = Network.addNetworkStateListener((state) => {
+      // Android repeats the event when the signal strength or bandwidth changes.
+      const isSameConnection =
+        lastState?.isConnected && state.isConnected && lastState.type === state.type;
+
+      lastState = state;
+      if (!isSameConnection) listener(isConnected(state));
+    });
     return () => subscription.remove();
   },
 };

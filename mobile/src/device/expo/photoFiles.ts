@@ -14,6 +14,10 @@ function getPhotoFile(photoId: string): File {
   return new File(getPhotoDirectory(), photoId + EXTENSION);
 }
 
+function deleteFile(file: File): void {
+  if (file.exists) file.delete();
+}
+
 /** Resolves to the URI of a JPEG in the cache directory. The source may be HEIC or rotated by EXIF. */
 async function encodeJpeg(sourceUri: string): Promise<string> {
   const context = ImageManipulator.manipulate(sourceUri);
@@ -44,16 +48,16 @@ export const photoFiles: PhotoFiles = {
 
     getPhotoDirectory().create({ idempotent: true });
     await encodedFile.move(getPhotoFile(photoId), { overwrite: true });
+
+    // The full-size copy from the camera or the picker would stay readable after sign-out.
+    if (sourceUri.startsWith(Paths.cache.uri)) deleteFile(new File(sourceUri));
   },
 
   getUri: async (photoId) => getPhotoFile(photoId).uri,
 
   hasPhoto: async (photoId) => getPhotoFile(photoId).exists,
 
-  async deletePhoto(photoId) {
-    const file = getPhotoFile(photoId);
-    if (file.exists) file.delete();
-  },
+  deletePhoto: async (photoId) => deleteFile(getPhotoFile(photoId)),
 
   async listPhotoIds() {
     const directory = getPhotoDirectory();

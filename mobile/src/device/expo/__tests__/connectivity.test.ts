@@ -21,6 +21,19 @@ test('a network without validated internet access counts as connected', () => {
   expect(listener).toHaveBeenCalledWith(true);
 });
 
+test.each([
+  ['a repeated event for the same network is not reported', 'WIFI', 1],
+  ['a move to another type of network is reported', 'CELLULAR', 2],
+])('%s', (_title, secondType, callCount) => {
+  const listener = jest.fn();
+  network.onChange(listener);
+
+  deviceState.events.emit('network', { isConnected: true, type: 'WIFI' });
+  deviceState.events.emit('network', { isConnected: true, type: secondType });
+
+  expect(listener).toHaveBeenCalledTimes(callCount);
+});
+
 test('the inactive state is not reported as a move to the background', async () => {
   const listener = jest.fn();
   lifecycle.onChange(listener);

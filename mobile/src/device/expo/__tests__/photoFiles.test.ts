@@ -39,6 +39,12 @@ test('a small HEIC photo is still encoded as JPEG', async () => {
   expect(await readPhoto()).toMatchObject({ format: 'jpeg' });
 });
 
+test('an import leaves no copy in the cache directory', async () => {
+  await importImage();
+
+  expect([...deviceState.files.keys()]).toEqual([`/document/photos/${PHOTO_ID}.jpg`]);
+});
+
 test('a photo survives the emptying of the cache directory', async () => {
   await importImage();
 
