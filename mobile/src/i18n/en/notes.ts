@@ -4,7 +4,7 @@ export const notes = {
   emptyReadOnlyMessage: 'Notes that this station writes appear here.',
   delete: {
     label: 'Delete your note from {{time}}',
-    title: 'Delete your note from {{time}}?',
+    title: 'Delete your note ({{time}})?',
     message: 'It is removed for everyone.',
     messageWithPhotos_one: 'It is removed for everyone, with its photo.',
     messageWithPhotos_other: 'It is removed for everyone, with its {{count}} photos.',

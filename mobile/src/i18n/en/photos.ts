@@ -9,6 +9,8 @@ export const photos = {
   showAll: 'Show all {{count}} photos',
   notArrived: 'Photo on its way',
   notArrivedShort: 'On its way',
+  overdue: 'Photo not received',
+  overdueShort: 'Not received',
   emptyTitle: 'No photos yet',
   emptyMessage: 'Photos of this vehicle from every station appear here.',
   viewer: {

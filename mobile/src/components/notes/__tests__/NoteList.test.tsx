@@ -122,6 +122,14 @@ test("a colleague's note shows a placeholder until its photo arrives", async () 
   expect(await screen.findByRole('button', { name: 'Photo by Erik Holm' })).toBeOnTheScreen();
 });
 
+test('a photo that is still missing after a day is shown as not received', async () => {
+  const receivedAt = subHours(NOW, 25).toISOString();
+
+  await openOrder([buildNote(order, { receivedAt, photoIds: [randomUUID()] })]);
+
+  expect(screen.getByLabelText('Photo not received')).toBeOnTheScreen();
+});
+
 describe('deletion', () => {
   test("removes the author's note after a confirmation", async () => {
     const { server } = await openOrder([buildNote(order)]);
