@@ -3,6 +3,8 @@ import { usePreventRemove } from 'expo-router/react-navigation';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { navigateBack } from '@/services/navigation';
+
 import { useFeedback } from './useFeedback';
 
 /** Returns a function that asks whether to discard unsaved input. */
@@ -20,14 +22,24 @@ export function useDiscardConfirmation(): () => Promise<boolean> {
     });
 }
 
-/** Asks before the screen closes with unsaved input. Call `allowLeaving` after saving, then navigate. */
-export function useDiscardGuard(hasUnsavedInput: boolean): { allowLeaving(): void } {
+export interface DiscardGuard {
+  allowLeaving(): void;
+  /** Leaves a saved form without asking, by going back unless `navigate` is given. */
+  closeScreen(navigate?: () => void): void;
+}
+
+/** Asks before the screen closes with unsaved input. */
+export function useDiscardGuard(hasUnsavedInput: boolean): DiscardGuard {
   const navigation = useNavigation();
   const confirmDiscard = useDiscardConfirmation();
   const isLeavingAllowed = useRef(false);
 
   usePreventRemove(hasUnsavedInput, async ({ data }) => {
-    if (!isLeavingAllowed.current && !(await confirmDiscard())) return;
+    if (!isLeavingAllowed.current) {
+      const isConfirmed = await confirmDiscard();
+      // A save that ended during the question has closed the screen already.
+      if (!isConfirmed || isLeavingAllowed.current) return;
+    }
 
     // `dispatch` defaults `source` to this route, which a parent stack does not hold.
     navigation.dispatch({ source: undefined, ...data.action });
@@ -36,6 +48,12 @@ export function useDiscardGuard(hasUnsavedInput: boolean): { allowLeaving(): voi
   return {
     allowLeaving() {
       isLeavingAllowed.current = true;
+    },
+
+    closeScreen(navigate = navigateBack) {
+      isLeavingAllowed.current = true;
+      // The user may have left during the save, and `navigate` would then close another screen.
+      if (navigation.isFocused()) navigate();
     },
   };
 }

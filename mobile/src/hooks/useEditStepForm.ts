@@ -11,7 +11,6 @@ import {
   NO_DEPENDENCY,
   type EditStepFormValues,
 } from '@/lib/stepForm';
-import { navigateBack } from '@/services/navigation';
 
 import { useAppForm } from './useAppForm';
 import { useAppServices } from './useAppServices';
@@ -36,7 +35,7 @@ export function useEditStepForm(order: Order): EditStepForm {
   const [baseOrder, setBaseOrder] = useState(order);
 
   const form = useAppForm(editStepFormSchema, getEditStepValues(baseOrder));
-  const { allowLeaving } = useDiscardGuard(form.formState.isDirty);
+  const { closeScreen } = useDiscardGuard(form.formState.isDirty);
 
   async function rebaseForm(changes: Partial<EditStepFormValues>): Promise<void> {
     const { order: latestOrder } = await api.orders.getOrderDetail(order.id);
@@ -64,8 +63,7 @@ export function useEditStepForm(order: Order): EditStepForm {
 
     refreshVehicles();
     showSuccess(t('planning.editStep.saved'));
-    allowLeaving();
-    navigateBack();
+    closeScreen();
   }
 
   const submission = useFormSubmission(form, saveStep, (error) =>

@@ -7,7 +7,6 @@ import { getMemberChanges } from '@/lib/members';
 import { getRefusalMessage } from '@/lib/refusals';
 import { hasErrorCode } from '@/lib/requestError';
 import { ignoreError } from '@/lib/taskQueues';
-import { navigateBack } from '@/services/navigation';
 
 import { useAdminRefetch } from './useAdminRefetch';
 import { useAppForm } from './useAppForm';
@@ -39,12 +38,7 @@ export function useMemberForm(member?: Member): MemberForm {
   const user = useUser();
   const [initialValues] = useState<InviteMemberInput>(member ?? EMPTY_MEMBER);
   const form = useAppForm(inviteMemberSchema, initialValues);
-  const { allowLeaving } = useDiscardGuard(form.formState.isDirty);
-
-  function closeScreen(): void {
-    allowLeaving();
-    navigateBack();
-  }
+  const { closeScreen } = useDiscardGuard(form.formState.isDirty);
 
   async function saveMember(values: InviteMemberInput): Promise<void> {
     if (member) await api.members.updateMember(member.id, getMemberChanges(initialValues, values));

@@ -11,7 +11,6 @@ import {
   type NewOrderFormInput,
   type NewOrderFormValues,
 } from '@/lib/stepForm';
-import { navigateBack } from '@/services/navigation';
 
 import { useAppForm } from './useAppForm';
 import { useAppServices } from './useAppServices';
@@ -47,7 +46,7 @@ export function useNewOrderForm(vehicleId: string): NewOrderForm {
   const [isChaining, setIsChaining] = useState(false);
 
   const form = useAppForm(newOrderFormSchema, { ...EMPTY_STEP, ...DEFAULT_POSITION, vehicleId });
-  const { allowLeaving } = useDiscardGuard(form.formState.isDirty);
+  const { closeScreen } = useDiscardGuard(form.formState.isDirty);
   const { setValue, clearErrors } = form;
 
   useEffect(() => {
@@ -79,8 +78,7 @@ export function useNewOrderForm(vehicleId: string): NewOrderForm {
     setIsChaining(false);
     await createOrder(values);
 
-    allowLeaving();
-    navigateBack();
+    closeScreen();
   });
 
   const chainingSubmission = useFormSubmission(form, async (values) => {

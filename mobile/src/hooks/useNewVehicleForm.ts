@@ -61,16 +61,17 @@ export function useNewVehicleForm(facilities: readonly Facility[]): NewVehicleFo
     templateId: null,
     ...getDefaultLocation(facilities, { lastFacilityId, lastLocationText }),
   });
-  const { allowLeaving } = useDiscardGuard(form.formState.isDirty);
+  const { closeScreen } = useDiscardGuard(form.formState.isDirty);
   const templateId = useWatch({ control: form.control, name: 'templateId' });
   const template = useTemplates().data?.find(({ id }) => id === templateId);
   const orderCount = template?.steps.length ?? 0;
   const isForOrder = purpose === 'order';
 
   function continueWithVehicle(vehicleId: string): void {
-    allowLeaving();
-    if (isForOrder) router.dismissTo({ pathname: '/new-order', params: { vehicleId } });
-    else router.replace(`/vehicles/${vehicleId}`);
+    closeScreen(() => {
+      if (isForOrder) router.dismissTo({ pathname: '/new-order', params: { vehicleId } });
+      else router.replace(`/vehicles/${vehicleId}`);
+    });
   }
 
   async function saveVehicle(values: CreateVehicleInput): Promise<void> {

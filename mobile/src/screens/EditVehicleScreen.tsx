@@ -24,7 +24,6 @@ import {
   vehicleFactsFormSchema,
   type VehicleFactsFormValues,
 } from '@/lib/vehicleForm';
-import { navigateBack } from '@/services/navigation';
 
 export function EditVehicleScreen(): ReactNode {
   const { t } = useTranslation();
@@ -46,7 +45,7 @@ function EditVehicleForm({ detail }: { detail: VehicleDetail }): ReactNode {
   const refreshVehicles = useVehicleRefresh();
   const [originalFacts] = useState(() => getVehicleFacts(detail));
   const form = useAppForm(vehicleFactsFormSchema, originalFacts);
-  const { allowLeaving } = useDiscardGuard(form.formState.isDirty);
+  const { closeScreen } = useDiscardGuard(form.formState.isDirty);
 
   async function saveVehicle(facts: VehicleFactsFormValues): Promise<void> {
     const changes = pickChangedFields(originalFacts, facts);
@@ -54,8 +53,7 @@ function EditVehicleForm({ detail }: { detail: VehicleDetail }): ReactNode {
 
     refreshVehicles();
     showSuccess(t('vehicles.edit.saved'));
-    allowLeaving();
-    navigateBack();
+    closeScreen();
   }
 
   const submission = useFormSubmission(form, saveVehicle, (error) =>

@@ -19,7 +19,6 @@ import { useIdempotencyKey } from '@/hooks/useIdempotencyKey';
 import { useVehicleRefresh } from '@/hooks/useVehicles';
 import { hasErrorCode } from '@/lib/requestError';
 import { EMPTY_STEP, stepFormSchema } from '@/lib/stepForm';
-import { navigateBack } from '@/services/navigation';
 
 export function InsertStepScreen(): ReactNode {
   const { t } = useTranslation();
@@ -40,7 +39,7 @@ function InsertStepForm({ order }: { order: Order }): ReactNode {
   // Null once a conflict has pointed the user to the current order.
   const [openedVersion, setOpenedVersion] = useState<number | null>(order.version);
   const form = useAppForm(stepFormSchema, EMPTY_STEP);
-  const { allowLeaving } = useDiscardGuard(form.formState.isDirty);
+  const { closeScreen } = useDiscardGuard(form.formState.isDirty);
 
   const submission = useFormSubmission(form, async (step) => {
     const key = getKey(step);
@@ -58,8 +57,7 @@ function InsertStepForm({ order }: { order: Order }): ReactNode {
 
     refreshVehicles();
     showSuccess(t('planning.insertStep.saved'));
-    allowLeaving();
-    navigateBack();
+    closeScreen();
   });
 
   return (

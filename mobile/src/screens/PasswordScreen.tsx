@@ -18,7 +18,6 @@ import { useUser } from '@/hooks/useSession';
 import { useSignOut } from '@/hooks/useSignOut';
 import { hasErrorCode } from '@/lib/requestError';
 import { ignoreError } from '@/lib/taskQueues';
-import { navigateBack } from '@/services/navigation';
 
 export function PasswordScreen(): ReactNode {
   const { t } = useTranslation();
@@ -26,15 +25,14 @@ export function PasswordScreen(): ReactNode {
   const { showSuccess } = useFeedback();
   const { hasPassword } = useUser();
   const form = useAppForm(setPasswordSchema, { currentPassword: '', password: '' });
-  const { allowLeaving } = useDiscardGuard(form.formState.isDirty);
+  const { closeScreen } = useDiscardGuard(form.formState.isDirty);
 
   async function savePassword(input: SetPasswordInput): Promise<void> {
     await api.me.setPassword(input);
     session.refreshUser().catch(ignoreError);
 
     showSuccess(t('profile.password.saved'));
-    allowLeaving();
-    navigateBack();
+    closeScreen();
   }
 
   function getFieldFailure(error: unknown): FieldFailure<SetPasswordInput> | null {

@@ -14,7 +14,6 @@ import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useFormSubmission } from '@/hooks/useFormSubmission';
 import { getDuplicateNameFailure } from '@/lib/refusals';
 import { templateFormSchema, type TemplateFormValues } from '@/lib/templateForm';
-import { navigateBack } from '@/services/navigation';
 
 import { StepList } from './StepList';
 
@@ -27,12 +26,7 @@ export function TemplateForm({ template }: { template?: FlowTemplate }): ReactNo
     name: template?.name ?? '',
     steps: template?.steps ?? [],
   });
-  const { allowLeaving } = useDiscardGuard(form.formState.isDirty);
-
-  function closeScreen(): void {
-    allowLeaving();
-    navigateBack();
-  }
+  const { closeScreen } = useDiscardGuard(form.formState.isDirty);
 
   async function saveTemplate(values: TemplateFormValues): Promise<void> {
     const request = template
