@@ -99,3 +99,14 @@ test("after an offline sign-out, a colleague's phone gets none of the first user
     .poll(() => getSentPushes(server, dealer.detailer))
     .toMatchObject([{ body: 'Polish · Detailing' }]);
 });
+
+test('a station that is renamed in Admin shows its new name', async ({ dealer, openApp }) => {
+  const page = await openApp(dealer.worker, { path: '/profile' });
+  await expect(page.getByText('Workshop')).toBeVisible();
+
+  await dealer.coordinator.api.send('PATCH', `/admin/stations/${dealer.workshop.id}`, {
+    name: 'Garage',
+  });
+
+  await expect(page.getByText('Garage')).toBeVisible();
+});

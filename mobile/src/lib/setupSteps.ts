@@ -9,10 +9,21 @@ export interface SetupStep {
 
 const ADD_FACILITY_HREF = '/admin?section=facilities&add=facility';
 
-/** Stations and locations belong to a facility, so without one their steps lead to adding it. */
-export function getSetupSteps(facilities: Facility[], memberCount: number): SetupStep[] {
+export function hasStations(facilities: readonly Facility[]): boolean {
+  return facilities.some((facility) => facility.stations.length > 0);
+}
+
+/**
+ * The steps for stations and locations lead to `openFacility` if given, and to adding a facility
+ * while the dealer has none.
+ */
+export function getSetupSteps(
+  facilities: Facility[],
+  memberCount: number,
+  openFacility?: Facility,
+): SetupStep[] {
   const stationFacility = facilities.find(({ stations }) => stations.length > 0);
-  const facility = stationFacility ?? facilities[0];
+  const facility = openFacility ?? stationFacility ?? facilities[0];
 
   function getFacilityHref(item: 'station' | 'location'): string {
     return facility ? `/facilities/${facility.id}?add=${item}` : ADD_FACILITY_HREF;

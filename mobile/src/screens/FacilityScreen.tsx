@@ -14,7 +14,7 @@ import { StaleDataBanner } from '@/components/ui/QueryContent';
 import { Screen } from '@/components/ui/Screen';
 import { useAppServices } from '@/hooks/useAppServices';
 import { useFacilities } from '@/hooks/useFacilities';
-import { useSetupSteps } from '@/hooks/useSetupSteps';
+import { useNextSetupLink } from '@/hooks/useSetupSteps';
 import { navigateBack } from '@/services/navigation';
 
 export function FacilityScreen(): ReactNode {
@@ -31,7 +31,7 @@ function FacilityPage({ facility }: { facility: Facility }): ReactNode {
   const { t } = useTranslation();
   const { api } = useAppServices();
   const query = useFacilities();
-  const nextStep = useSetupSteps().find((step) => !step.isComplete);
+  const setupLink = useNextSetupLink(facility);
   const [isRenaming, setIsRenaming] = useState(false);
 
   const header = (
@@ -43,11 +43,8 @@ function FacilityPage({ facility }: { facility: Facility }): ReactNode {
       />
     </ScreenHeader>
   );
-  const footer = nextStep && (
-    <Button
-      label={t('setup.nextStep', { step: t(`setup.steps.${nextStep.name}`) })}
-      onPress={() => router.navigate(nextStep.href)}
-    />
+  const footer = setupLink && (
+    <Button label={setupLink.label} onPress={() => router.navigate(setupLink.href)} />
   );
 
   return (

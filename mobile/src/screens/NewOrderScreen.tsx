@@ -4,8 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import { FormPlaceholder, UnloadedForm } from '@/components/planning/FormPlaceholder';
 import { NewOrderForm } from '@/components/planning/NewOrderForm';
-import { hasStations, SetupPrompt } from '@/components/planning/SetupPrompt';
+import { SetupPrompt } from '@/components/planning/SetupPrompt';
 import { useFacilities } from '@/hooks/useFacilities';
+import { hasStations } from '@/lib/setupSteps';
 
 export function NewOrderScreen(): ReactNode {
   const { t } = useTranslation();

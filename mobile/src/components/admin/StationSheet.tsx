@@ -20,6 +20,7 @@ import { useAdminSave } from '@/hooks/useAdminSave';
 import { useAppForm } from '@/hooks/useAppForm';
 import { useAppServices } from '@/hooks/useAppServices';
 import { useFormSubmission } from '@/hooks/useFormSubmission';
+import { pickChangedFields } from '@/lib/changedFields';
 import { getDuplicateNameFailure } from '@/lib/refusals';
 
 import { AddedNames } from './AddedNames';
@@ -61,14 +62,16 @@ export function StationSheet({ facility, station, onClose }: StationSheetProps):
     form.reset();
   }
 
-  async function updateStation(stationId: string, values: StationValues): Promise<void> {
-    await completeSave(api.stations.updateStation(stationId, values));
+  async function updateStation(original: Station, values: StationValues): Promise<void> {
+    await completeSave(
+      api.stations.updateStation(original.id, pickChangedFields<StationValues>(original, values)),
+    );
     onClose();
   }
 
   const submission = useFormSubmission(
     form,
-    (values) => (station ? updateStation(station.id, values) : addStation(values)),
+    (values) => (station ? updateStation(station, values) : addStation(values)),
     (error) => getDuplicateNameFailure(t, error),
   );
 

@@ -5,8 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { ActionSheet } from '@/components/ui/ActionSheet';
 import { BottomSheet } from '@/components/ui/BottomSheet';
 import { useFacilities } from '@/hooks/useFacilities';
+import { hasStations } from '@/lib/setupSteps';
 
-import { hasStations, SetupPrompt } from './SetupPrompt';
+import { SetupPrompt } from './SetupPrompt';
 
 export function CreateSheet({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useTranslation();

@@ -1,13 +1,8 @@
-import type { Facility } from '@prepline/contract';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/ui/EmptyState';
-
-export function hasStations(facilities: readonly Facility[]): boolean {
-  return facilities.some((facility) => facility.stations.length > 0);
-}
 
 interface SetupPromptProps {
   isCompact?: boolean;

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { OptionSheet } from '@/components/ui/OptionSheet';
 import { SelectField } from '@/components/ui/SelectField';
-import { STATION_ICONS } from '@/constants/appearance';
 import { useFacilities } from '@/hooks/useFacilities';
 import { joinParts } from '@/lib/formatters';
+import { getStationOption } from '@/lib/stationOptions';
 
 interface StationSelectProps {
   /** The station's ID, or an empty string. */
@@ -23,10 +23,8 @@ export function StationSelect({ value, onChange, hint, error }: StationSelectPro
   const options = facilities
     .flatMap((facility) => facility.stations)
     .map((station) => ({
-      value: station.id,
-      title: station.name,
+      ...getStationOption(station),
       subtitle: facilities.length > 1 ? station.facilityName : undefined,
-      icon: STATION_ICONS[station.kind],
     }));
   const selectedOption = options.find((option) => option.value === value);
 

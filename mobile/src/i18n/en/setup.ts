@@ -3,6 +3,7 @@ export const setup = {
   progress: '{{completeCount}} of {{stepCount}}',
   completeStep: '{{step}}, done',
   nextStep: 'Next: {{step}}',
+  firstVehicle: 'Add a vehicle',
   steps: {
     facility: 'Add a facility',
     stations: 'Add stations',

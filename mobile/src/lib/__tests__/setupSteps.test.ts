@@ -27,3 +27,11 @@ test('adding locations leads to the facility that has stations', () => {
 
   expect(locationStep?.href).toBe(`/facilities/${NORTH_SITE.id}?add=location`);
 });
+
+test('adding stations leads to the facility that is open', () => {
+  const openFacility = buildFacility('Yard');
+
+  const [, stationStep] = getSetupSteps([buildFacility('Harbour'), openFacility], 1, openFacility);
+
+  expect(stationStep?.href).toBe(`/facilities/${openFacility.id}?add=station`);
+});

@@ -103,3 +103,13 @@ test('a template without steps is not saved', async () => {
 
   expect(await screen.findByText('Add at least one step')).toBeOnTheScreen();
 });
+
+test('the set-up checklist is gone once every step is done', async () => {
+  await renderAdmin('/admin?section=members');
+  await screen.findByText('Coordinators');
+
+  await fireEventAsync.press(screen.getByRole('tab', { name: 'Facilities' }));
+
+  expect(await screen.findByText('North site')).toBeOnTheScreen();
+  expect(screen.queryByText('Get set up')).toBeNull();
+});

@@ -84,3 +84,25 @@ test('a location is deleted after a question that names it', async () => {
   await screen.findByRole('button', { name: 'Lift 2' });
   await waitFor(() => expect(screen.queryByRole('button', { name: 'Lot A' })).toBeNull());
 });
+
+test('a dealer that is set up and has no orders is led to its first vehicle', async () => {
+  await renderFacility();
+
+  await pressButton('Next: Add a vehicle');
+
+  expect(await screen.findByRole('heading', { name: 'New vehicle' })).toBeOnTheScreen();
+});
+
+test('an edited station sends only the changed field', async () => {
+  const { server } = await renderFacility();
+  await pressButton(/^Workshop/);
+  await fillField('Flag a car after (hours)', '12');
+
+  await pressButton('Save');
+
+  await waitFor(() =>
+    expect(server.getRequests('PATCH /admin/stations/:id').map(({ body }) => body)).toEqual([
+      { idleThresholdHours: 12 },
+    ]),
+  );
+});
