@@ -1,5 +1,6 @@
 import type { BoardEntry, VehicleSearchResult } from '@prepline/contract';
 
+import { useFocusRefetch } from './useFocusRefetch';
 import { useBoard, useVehiclePages } from './useVehicles';
 
 export type PreparationState = 'in_preparation' | 'finished';
@@ -30,6 +31,9 @@ export function useVehicleList({ state, facilityId, search }: VehicleListFilter)
     state === 'finished' && !isSearching,
   );
   const searchPages = useVehiclePages({ search }, isSearching);
+
+  // A car comes to need attention by the clock alone.
+  useFocusRefetch(board);
 
   if (state === 'in_preparation' && !isSearching) {
     return {

@@ -20,6 +20,7 @@ import { Text } from '@/components/ui/Text';
 import { VehicleSearchField } from '@/components/vehicles/VehicleSearchField';
 import { SPACING } from '@/constants/theme';
 import { useFacilityFilter } from '@/hooks/useFacilityFilter';
+import { useFocusRefetch } from '@/hooks/useFocusRefetch';
 import { DEFAULT_PERIOD_DAYS, useInsights } from '@/hooks/useInsights';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import {
@@ -45,6 +46,8 @@ export function VehiclesScreen(): ReactNode {
   });
   const insights = useInsights(DEFAULT_PERIOD_DAYS, facilityFilter.facilityId);
   const refreshControl = usePullToRefresh(() => Promise.all([list.refetch(), insights.refetch()]));
+
+  useFocusRefetch(insights);
 
   const stateOptions = [
     { value: 'in_preparation', label: t('vehicles.inPreparation') },

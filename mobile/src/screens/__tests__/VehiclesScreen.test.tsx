@@ -93,3 +93,27 @@ test('the search finds a vehicle that is not on the board', async () => {
 
   expect(await screen.findByText('XYZ789')).toBeOnTheScreen();
 });
+
+test('the time to ready is refreshed on return to the tab', async () => {
+  const { server } = await renderBoard([]);
+  await screen.findByText('No cars in preparation');
+  await fireEventAsync.press(screen.getByRole('tab', { name: 'Profile' }));
+  server.setResponse('GET /insights', insightsSchema, { ...EMPTY_INSIGHTS, leadTimeHours: 96 });
+
+  await fireEventAsync.press(screen.getByRole('tab', { name: 'Vehicles' }));
+
+  expect(await screen.findByLabelText('Time to ready: 4 d')).toBeOnTheScreen();
+});
+
+test('the cars that need attention are refreshed on return to the tab', async () => {
+  const { server } = await renderBoard([buildBoardEntry()]);
+  await screen.findByLabelText('Need attention: 0');
+  await fireEventAsync.press(screen.getByRole('tab', { name: 'Profile' }));
+  server.setResponse('GET /vehicles/board', boardSchema, {
+    entries: [buildBoardEntry(buildOrder(), { attentionReasons: ['idle'] })],
+  });
+
+  await fireEventAsync.press(screen.getByRole('tab', { name: 'Vehicles' }));
+
+  expect(await screen.findByLabelText('Need attention: 1')).toBeOnTheScreen();
+});
