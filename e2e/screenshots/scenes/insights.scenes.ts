@@ -15,6 +15,14 @@ async function openPeriod({ openApp }: SceneContext, days: number): Promise<Page
 
 for (const days of [7, 30, 90]) defineScene(`${days} days`, (context) => openPeriod(context, days));
 
+defineScene('definitions', async (context) => {
+  const page = await openPeriod(context, 30);
+
+  await page.getByRole('button', { name: 'What the figures mean' }).click();
+  await expect(page.getByRole('dialog')).toBeVisible();
+  return page;
+});
+
 defineScene('offline', async (context) => {
   const page = await openPeriod(context, 30);
 

@@ -6,6 +6,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Skeleton, SkeletonCard } from '@/components/ui/Skeleton';
 import { StatTile, StatTileRow } from '@/components/ui/StatTile';
 
+import { FigureDefinitions } from './FigureDefinitions';
 import { LeadTimeCard } from './LeadTimeCard';
 import { StationTimesCard } from './StationTimesCard';
 
@@ -71,6 +72,7 @@ export function InsightsContent({ insights, days, onSelectDays }: InsightsConten
         />
       </StatTileRow>
       {stationTimes}
+      <FigureDefinitions periodDays={days} />
     </>
   );
 }

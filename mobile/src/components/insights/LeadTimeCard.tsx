@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Stack';
-import { Text } from '@/components/ui/Text';
+import { LIMITED_FONT_SCALE, Text } from '@/components/ui/Text';
 import { convertLeadTime, describeTrend, getLeadTimeUnit } from '@/lib/leadTime';
 
 import { TrendChart } from './TrendChart';
@@ -33,9 +33,9 @@ export function LeadTimeCard({
         {t('insights.leadTime')}
       </Text>
       <Row justify="space-between" wrap>
-        <Text variant="display" color="link" maxFontSizeMultiplier={1.4}>
+        <Text variant="display" color="link" maxFontSizeMultiplier={LIMITED_FONT_SCALE}>
           {count}{' '}
-          <Text variant="section" color="link">
+          <Text variant="section" color="link" maxFontSizeMultiplier={LIMITED_FONT_SCALE}>
             {t(`insights.unit.${unit}`, { count })}
           </Text>
         </Text>

@@ -36,6 +36,15 @@ export const insights = {
     work: 'Worked',
     times: '{{queue}} queue · {{work}} work',
   },
+  definitions: {
+    title: 'What the figures mean',
+    leadTime:
+      'Half of the finished cars took less than this, nights and weekends included. “Faster” and “slower” compare it with the {{periodDays}} days before.',
+    finished: 'Cars whose last step was done in the past {{periodDays}} days.',
+    onTime: 'Of the finished cars with a due date, those that were ready by then.',
+    queueShare:
+      'A work order is in queue from when it can be booked until it is started. This is that time as a share of queue and work together. Pauses count as neither.',
+  },
   empty: {
     title: 'No cars finished in this period',
     message: 'Once a car’s last step is done, you see here how long it took and where it waited.',

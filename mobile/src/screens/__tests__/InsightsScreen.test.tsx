@@ -75,3 +75,11 @@ test('a failed export says why', async () => {
     await screen.findByText('The file could not be shared. Needs connection'),
   ).toBeOnTheScreen();
 });
+
+test('the figures are explained for the chosen period', async () => {
+  await renderInsights(INSIGHTS);
+
+  await pressButton('What the figures mean');
+
+  expect(screen.getByText('Cars whose last step was done in the past 30 days.')).toBeOnTheScreen();
+});
