@@ -87,7 +87,7 @@ test('a template adds its steps to an existing vehicle', async ({ openApp, deale
   await createTemplate(dealer);
   const page = await openApp(dealer.coordinator, { path: `/vehicles/${dealer.vehicle.id}` });
 
-  await tapButton(page, 'Add a template');
+  await tapButton(page, 'Use a template');
   await tapButton(page, 'Add 2 work orders');
 
   await expect(page.getByRole('button', { name: /Workshop.*Bookable/ })).toBeVisible();

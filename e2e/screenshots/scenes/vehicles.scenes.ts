@@ -168,7 +168,7 @@ defineScene('add a template', async (context) => {
   const page = await openVehicle(context);
 
   await tapButton(page, 'More options');
-  await tapButton(page, 'Add a template');
+  await tapButton(page, 'Use a template');
   await expect(page.getByText('Used car')).toBeVisible();
   return page;
 });

@@ -11,6 +11,7 @@ import { Text } from '@/components/ui/Text';
 import { Plate } from '@/components/vehicles/Plate';
 import { SPACING } from '@/constants/theme';
 import { useDescriptionContext } from '@/hooks/useDescriptionContext';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { describePreparation } from '@/lib/boardEntry';
 import { getVehicleName } from '@/lib/formatters';
 
@@ -55,7 +56,7 @@ export function VehicleCardFrame({
   );
 }
 
-/** A line of text with the vehicle's location at its trailing edge. */
+/** A line of text with the vehicle's location at its trailing edge, or below it with large text. */
 export function LocationLine({
   vehicle,
   children,
@@ -63,16 +64,26 @@ export function LocationLine({
   vehicle: Vehicle;
   children: ReactNode;
 }): ReactNode {
+  const isLargeText = useIsLargeText();
+  const location = vehicle.locationText !== '' && (
+    <MetaItem icon="locationOutline" text={vehicle.locationText} />
+  );
+
+  if (isLargeText) {
+    return (
+      <>
+        <Text variant="small">{children}</Text>
+        {location}
+      </>
+    );
+  }
+
   return (
     <Row align="flex-start">
       <Text variant="small" numberOfLines={3} style={styles.name}>
         {children}
       </Text>
-      {vehicle.locationText !== '' && (
-        <Row style={styles.location}>
-          <MetaItem icon="locationOutline" text={vehicle.locationText} />
-        </Row>
-      )}
+      {location && <Row style={styles.location}>{location}</Row>}
     </Row>
   );
 }

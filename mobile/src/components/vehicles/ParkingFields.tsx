@@ -2,10 +2,10 @@ import type { Facility } from '@prepline/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { FieldPair } from '@/components/planning/FieldPair';
 import { NameSheet } from '@/components/ui/NameSheet';
 import { OptionSheet, type Option } from '@/components/ui/OptionSheet';
 import { SelectField } from '@/components/ui/SelectField';
-import { Column, Row } from '@/components/ui/Stack';
 import type { VehicleLocation } from '@/lib/vehicleForm';
 
 import { FacilitySelect } from './FacilitySelect';
@@ -43,22 +43,19 @@ export function ParkingFields({ facilities, value, onChange }: ParkingFieldsProp
   }
 
   return (
-    <Row align="flex-start">
-      <Column grow>
+    <>
+      <FieldPair>
         <FacilitySelect
           facilities={facilities}
           value={facilityId}
           onChange={(id) => onChange({ facilityId: id, locationText: '' })}
         />
-      </Column>
-      <Column grow>
         <SelectField
           label={label}
           value={locationText}
           onPress={() => setOpenSheet(labels.length > 0 ? 'list' : 'text')}
         />
-      </Column>
-
+      </FieldPair>
       {openSheet === 'list' && (
         <OptionSheet
           title={label}
@@ -77,6 +74,6 @@ export function ParkingFields({ facilities, value, onChange }: ParkingFieldsProp
           onClose={() => setOpenSheet(null)}
         />
       )}
-    </Row>
+    </>
   );
 }

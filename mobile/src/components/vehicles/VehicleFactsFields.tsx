@@ -4,10 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 
 import { VinScanner } from '@/components/camera/VinScanner';
+import { FieldPair } from '@/components/planning/FieldPair';
 import { Chip, ChipRow } from '@/components/ui/Chip';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { IconButton } from '@/components/ui/IconButton';
-import { Column, Row } from '@/components/ui/Stack';
+import { Column } from '@/components/ui/Stack';
 import { FONTS, TYPOGRAPHY } from '@/constants/theme';
 import { useKnownModels } from '@/hooks/useVehicles';
 import { getVehicleName } from '@/lib/formatters';
@@ -63,27 +64,23 @@ export function VehicleFactsFields({ autoFocus }: { autoFocus?: boolean }): Reac
         {...NEXT_KEY}
       />
       <Column gap="xs">
-        <Row align="flex-start">
-          <Column grow>
-            <FormTextField
-              control={control}
-              name="make"
-              label={t('vehicles.form.make')}
-              onSubmitEditing={() => setFocus('model')}
-              {...NAME_INPUT}
-              {...NEXT_KEY}
-            />
-          </Column>
-          <Column grow>
-            <FormTextField
-              control={control}
-              name="model"
-              label={t('vehicles.form.model')}
-              returnKeyType="done"
-              {...NAME_INPUT}
-            />
-          </Column>
-        </Row>
+        <FieldPair>
+          <FormTextField
+            control={control}
+            name="make"
+            label={t('vehicles.form.make')}
+            onSubmitEditing={() => setFocus('model')}
+            {...NAME_INPUT}
+            {...NEXT_KEY}
+          />
+          <FormTextField
+            control={control}
+            name="model"
+            label={t('vehicles.form.model')}
+            returnKeyType="done"
+            {...NAME_INPUT}
+          />
+        </FieldPair>
         <ModelSuggestions />
       </Column>
       {isScanning && <VinScanner onScan={handleScan} onClose={() => setIsScanning(false)} />}

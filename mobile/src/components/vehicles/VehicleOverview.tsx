@@ -39,6 +39,10 @@ export function VehicleOverview({ vehicle, preparation, flow }: VehicleOverviewP
   const statuses = getPreparationSteps(flow, preparation.id)
     .map((step) => step.status)
     .filter((status) => status !== 'cancelled');
+  const stepShare = t('vehicles.detail.stepShare', {
+    finishedCount: statuses.filter(isFinishedStatus).length,
+    stepCount: statuses.length,
+  });
   const notSet = t('vehicles.detail.notSet');
 
   return (
@@ -67,10 +71,7 @@ export function VehicleOverview({ vehicle, preparation, flow }: VehicleOverviewP
         <StatTile
           icon="flow"
           label={t('vehicles.detail.stepsDone')}
-          value={t('vehicles.detail.stepShare', {
-            finishedCount: statuses.filter(isFinishedStatus).length,
-            stepCount: statuses.length,
-          })}
+          value={statuses.length > 0 ? stepShare : t('vehicles.detail.noStepShare')}
         />
         <StatTile
           icon="calendar"

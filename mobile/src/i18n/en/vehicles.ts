@@ -60,6 +60,7 @@ export const vehicles = {
     vin: 'VIN {{vin}}',
     stepsDone: 'Steps done',
     stepShare: '{{finishedCount}} of {{stepCount}}',
+    noStepShare: 'None',
     arrived: 'Arrived',
     due: 'Due',
     notSet: 'Not set',
@@ -72,8 +73,8 @@ export const vehicles = {
   },
   edit: { title: 'Edit vehicle', saved: 'Vehicle saved' },
   template: {
-    title: 'Add a template',
-    hint: 'Its steps follow the work that is already planned',
+    title: 'Use a template',
+    hint: 'Its steps follow any work that is already planned',
     save_one: 'Add {{count}} work order',
     save_other: 'Add {{count}} work orders',
     saved_one: '{{count}} work order added',
