@@ -14,13 +14,6 @@ async function openBooking(context: SceneContext): Promise<Page> {
   return page;
 }
 
-async function openSchedule({ openApp }: SceneContext): Promise<Page> {
-  const page = await openApp('sara', { path: '/schedule' });
-
-  await expect(page.getByRole('button', { name: /^ABC123/ })).toBeVisible();
-  return page;
-}
-
 defineScene('next free slot', openBooking);
 
 defineScene('overlap', async (context) => {
@@ -61,33 +54,19 @@ defineScene('offline with long text', async (context) => {
   return page;
 });
 
-defineScene('schedule', openSchedule);
+defineScene('not bookable', async ({ openApp, getOrder }) => {
+  const order = await getOrder('ABC123', 'Workshop');
+  const page = await openApp('sara', { path: `/orders/${order.id}/book` });
 
-defineScene('schedule with free time chosen', async (context) => {
-  const page = await openSchedule(context);
-
-  await page
-    .getByRole('button', { name: /^Free at/ })
-    .first()
-    .click();
+  await expect(page.getByText('This order cannot be booked now')).toBeVisible();
   return page;
 });
 
-defineScene('schedule of an empty day offline', async (context) => {
-  const page = await openSchedule(context);
+defineScene('discard question', async (context) => {
+  const page = await openBooking(context);
 
-  await page.context().setOffline(true);
-  await tapButton(page, /^Choose day/);
-  await pickDate(page, new Date(2027, 0, 25));
+  await tapButton(page, 'Increase duration');
+  await tapButton(page, 'Close');
+  await expect(page.getByText('Discard your changes?')).toBeVisible();
   return page;
 });
-
-defineScene(
-  'schedule with many overlaps and long text',
-  async ({ openApp, createLongTextDealer }) => {
-    const page = await openApp((await createLongTextDealer()).worker, { path: '/schedule' });
-
-    await tapButton(page, 'Next day');
-    return page;
-  },
-);

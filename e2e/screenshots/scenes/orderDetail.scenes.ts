@@ -106,3 +106,34 @@ defineScene('check-out offline with long text', async (context) => {
   await expect(page.getByText('Needs connection')).toBeVisible();
   return page;
 });
+
+defineScene('error', async ({ openApp }) => {
+  const page = await openApp('sara', {
+    path: `/orders/${randomUUID()}`,
+    beforeLoad: (page) => failRequests(page, 'GET /orders/*'),
+  });
+
+  await expect(page.getByText('Could not load this')).toBeVisible();
+  return page;
+});
+
+defineScene('cancel question', async ({ openApp, getOrder }) => {
+  const order = await getOrder('PQR771', 'Workshop');
+  const page = await openApp('omar', { path: `/orders/${order.id}` });
+
+  await tapButton(page, 'More options');
+  await tapButton(page, 'Cancel order');
+  await expect(page.getByRole('heading', { name: /^Cancel/ })).toBeVisible();
+  return page;
+});
+
+defineScene('flow offline before it was loaded', async ({ openApp, getOrder }) => {
+  const order = await getOrder('ABC123', 'Workshop');
+  const page = await openApp('sara', {
+    path: `/orders/${order.id}/flow`,
+    beforeLoad: (page) => failRequests(page, 'GET /orders/*', 'network'),
+  });
+
+  await expect(page.getByText('Needs connection')).toBeVisible();
+  return page;
+});

@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { fillField, tapButton } from '../../support/controls';
 import { chooseFilter, getOrderRow } from '../../support/orderScreens';
 import { failRequests, holdRequests } from '../../support/requests';
+import { openAsWorkerWithoutStations } from '../support/workerWithoutStations';
 import { defineScene, expect, type SceneContext } from '../support/scene';
 
 async function openOrders({ openApp }: SceneContext): Promise<Page> {
@@ -84,5 +85,28 @@ defineScene('unknown link', async ({ openApp }) => {
   const page = await openApp('sara', { path: '/nowhere' });
 
   await expect(page.getByText('Not found')).toBeVisible();
+  return page;
+});
+
+defineScene('worker without stations', async (context) => {
+  const page = await openAsWorkerWithoutStations(context, '/');
+
+  await expect(page.getByText('No work orders for your stations yet')).toBeVisible();
+  return page;
+});
+
+defineScene('crash', async ({ openApp, getOrder }) => {
+  // Formatting this time throws during the render.
+  const order = { ...(await getOrder('ABC123', 'Workshop')), bookedStart: 'invalid' };
+  const json = { orders: [order], cursor: '0', isFullSync: true };
+  const page = await openApp('sara', {
+    beforeLoad: (page) =>
+      page.route(
+        ({ pathname }) => pathname === '/orders',
+        (route) => route.fulfill({ json }),
+      ),
+  });
+
+  await expect(page.getByText('Something went wrong')).toBeVisible();
   return page;
 });

@@ -2,7 +2,8 @@ import type { Page } from '@playwright/test';
 import { TEST_LOGINS, TEST_PASSWORD } from '@prepline/dev/seed/testLogins';
 
 import { waitForMailedCode } from '../../support/mail';
-import { holdRequests } from '../../support/requests';
+import { getOrderRow } from '../../support/orderScreens';
+import { failRequests, holdRequests } from '../../support/requests';
 import { LONG_TEXT } from '../support/longTextDealer';
 import { defineScene, expect } from '../support/scene';
 
@@ -76,5 +77,15 @@ defineScene('offline', async ({ openApp }) => {
   await page.context().setOffline(true);
   await requestCode(page, email);
   await expect(page.getByRole('alert')).toBeVisible();
+  return page;
+});
+
+defineScene('session ended', async ({ openApp }) => {
+  const page = await openApp('sara');
+  await expect(getOrderRow(page, 'ABC123')).toBeVisible();
+
+  await failRequests(page, 'POST /auth/refresh', 'unauthorized');
+  await page.reload();
+  await expect(page.getByText(/signed out/)).toBeVisible();
   return page;
 });

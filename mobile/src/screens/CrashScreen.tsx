@@ -2,10 +2,11 @@ import type { ErrorBoundaryProps } from 'expo-router';
 import { hideAsync } from 'expo-splash-screen';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { EmptyState } from '@/components/ui/EmptyState';
 import { FixedScreen } from '@/components/ui/Screen';
-import { Column } from '@/components/ui/Stack';
+import { SPACING } from '@/constants/theme';
 import { useAppServices } from '@/hooks/useAppServices';
 import { ThemeContext, useSystemTheme } from '@/hooks/useTheme';
 
@@ -22,7 +23,7 @@ export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactNode {
   return (
     <ThemeContext value={useSystemTheme()}>
       <FixedScreen>
-        <Column grow justify="center">
+        <ScrollView contentContainerStyle={styles.content}>
           <EmptyState
             icon="error"
             tone="error"
@@ -30,8 +31,12 @@ export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactNode {
             message={t('errors.crashMessage')}
             action={{ label: t('common.tryAgain'), icon: 'retry', onPress: retry }}
           />
-        </Column>
+        </ScrollView>
       </FixedScreen>
     </ThemeContext>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, justifyContent: 'center', padding: SPACING.lg },
+});

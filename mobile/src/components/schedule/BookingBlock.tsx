@@ -49,7 +49,8 @@ export function BookingBlock({ placed, rowHeight }: BookingBlockProps): ReactNod
         },
       ]}
     >
-      <View style={[styles.block, { backgroundColor: fill, borderLeftColor: color }]}>
+      <View style={[styles.block, { borderLeftColor: color }]}>
+        <View style={[styles.fill, { backgroundColor: fill }]} />
         <Row gap="xs">
           <Icon name={icon} size={13} color={color} />
           <Text variant="labelStrong" numberOfLines={1} style={{ color }}>
@@ -83,5 +84,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.small,
     borderLeftWidth: 3,
   },
+  // The line for now shows through without striking out the text.
+  fill: { ...StyleSheet.absoluteFill, opacity: 0.85 },
   line: { flexShrink: 0 },
 });

@@ -2,7 +2,7 @@ import type { StationSummary } from '@prepline/contract';
 import { startOfDay } from 'date-fns';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
 import { ErrorState } from '@/components/ui/ErrorState';
@@ -22,9 +22,9 @@ export function StationDay({ station, day }: { station: StationSummary; day: Dat
 
   if (!bookings) {
     return (
-      <View style={styles.padded}>
+      <ScrollView contentContainerStyle={styles.padded}>
         {error ? <ErrorState error={error} onRetry={refresh} /> : <SkeletonList lineCount={2} />}
-      </View>
+      </ScrollView>
     );
   }
 
@@ -52,5 +52,5 @@ export function StationDay({ station, day }: { station: StationSummary; day: Dat
 }
 
 const styles = StyleSheet.create({
-  padded: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
+  padded: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
 });

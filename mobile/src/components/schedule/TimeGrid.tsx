@@ -93,6 +93,17 @@ export function TimeGrid({ day, bookings, onSelectFreeTime }: TimeGridProps): Re
             </Text>
           ))}
 
+        {isToday && (
+          <View
+            accessible
+            role="img"
+            aria-label={t('schedule.now', { time: formatTime(now) })}
+            style={[styles.now, { top: getOffset(now), left: hourColumnWidth - SPACING.xs }]}
+          >
+            <View style={styles.nowDot} />
+          </View>
+        )}
+
         <ScrollView
           horizontal
           bounces={false}
@@ -114,17 +125,6 @@ export function TimeGrid({ day, bookings, onSelectFreeTime }: TimeGridProps): Re
             ))}
           </View>
         </ScrollView>
-
-        {isToday && (
-          <View
-            accessible
-            role="img"
-            aria-label={t('schedule.now', { time: formatTime(now) })}
-            style={[styles.now, { top: getOffset(now), left: hourColumnWidth - SPACING.xs }]}
-          >
-            <View style={styles.nowDot} />
-          </View>
-        )}
       </View>
     </ScrollView>
   );
@@ -138,13 +138,12 @@ const useStyles = createStyles(({ colors }) => ({
   now: {
     position: 'absolute',
     right: 0,
-    height: 1,
+    height: 2,
     backgroundColor: colors.danger,
-    pointerEvents: 'none',
   },
   nowDot: {
-    width: 9,
-    height: 9,
+    width: 10,
+    height: 10,
     marginTop: -4,
     marginLeft: -2,
     borderRadius: RADIUS.pill,

@@ -12,9 +12,11 @@ import {
   freezeTimers,
   pressButton,
   renderApp,
+  setConnected,
   setFontScale,
 } from '@prepline/mobile/testing';
-import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { notificationAsync } from 'expo-haptics';
 import { randomUUID } from 'node:crypto';
 
 const OPEN_ITEM = {
@@ -74,6 +76,32 @@ test('Finish does not take the second tap of a double tap on the row', async () 
   await fireEventAsync.press(row);
 
   expect(screen.getByRole('button', { name: 'Finish' })).toBeDisabled();
+});
+
+test('offline, Start now needs a connection', async () => {
+  await renderDetail(buildOrder());
+  await screen.findByRole('button', { name: 'View all' });
+  await setConnected(false);
+
+  await pressButton('Start now');
+
+  expect(await screen.findByText('Needs connection')).toBeOnTheScreen();
+});
+
+test('a status change gives haptic feedback', async () => {
+  await renderDetail(buildOrder({ status: 'in_progress' }));
+
+  await pressButton('Pause');
+
+  await waitFor(() => expect(notificationAsync).toHaveBeenCalledWith('success'));
+});
+
+test('the flow shows the reason of a pause', async () => {
+  const order = buildOrder({ status: 'paused', pauseReason: 'parts' });
+
+  await renderDetail(order, { initialUrl: `/orders/${order.id}/flow` });
+
+  expect(await screen.findByRole('button', { name: /^Step 1.*Paused: parts/ })).toBeOnTheScreen();
 });
 
 test('Finish with an unticked item asks first', async () => {

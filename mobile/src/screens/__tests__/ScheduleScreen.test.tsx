@@ -1,5 +1,7 @@
 import {
   buildOrder,
+  COORDINATOR,
+  DETAILING,
   expectAccessibleControls,
   FONT_SCALES,
   leaveAndReturnToApp,
@@ -8,7 +10,7 @@ import {
   setConnected,
   setFontScale,
 } from '@prepline/mobile/testing';
-import { screen } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 
 const BOOKING_NAME = 'ABC123, Service and brake check, 09:00 – 10:30, Booked';
 
@@ -36,6 +38,21 @@ test("another day's bookings are readable offline", async () => {
   await pressButton('Next day');
 
   expect(await screen.findByRole('button', { name: BOOKING_NAME })).toBeOnTheScreen();
+});
+
+test("choosing another station shows that station's bookings", async () => {
+  const order = buildOrder({
+    station: DETAILING,
+    status: 'booked',
+    bookedStart: '2027-01-13T12:00:00.000Z',
+    bookedMinutes: 60,
+  });
+  await renderApp({ initialUrl: '/schedule', orders: [order], user: COORDINATOR });
+  await pressButton('Station: Workshop');
+
+  await fireEventAsync.press(await screen.findByRole('radio', { name: /^Detailing/ }));
+
+  expect(await screen.findByRole('button', { name: /^ABC123, / })).toBeOnTheScreen();
 });
 
 test('a booking opens its order', async () => {
