@@ -23,7 +23,6 @@ export function useDiscardConfirmation(): () => Promise<boolean> {
 }
 
 export interface DiscardGuard {
-  allowLeaving(): void;
   /** Leaves a saved form without asking, by going back unless `navigate` is given. */
   closeScreen(navigate?: () => void): void;
 }
@@ -46,10 +45,6 @@ export function useDiscardGuard(hasUnsavedInput: boolean): DiscardGuard {
   });
 
   return {
-    allowLeaving() {
-      isLeavingAllowed.current = true;
-    },
-
     closeScreen(navigate = navigateBack) {
       isLeavingAllowed.current = true;
       // The user may have left during the save, and `navigate` would then close another screen.

@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useNavigation } from 'expo-router';
 import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -22,13 +22,24 @@ export function useNoteDrafts(): NoteDrafts {
 /** Returns the order's stored draft or a new one, and null while it is being read. */
 export function useInitialDraft(detail: DisplayedDetail): NoteDraft | null {
   const drafts = useNoteDrafts();
+  const navigation = useNavigation();
   const [draft, setDraft] = useState<NoteDraft | null>(null);
+
+  function isPosted({ id }: NoteDraft): boolean {
+    return detail.notes.some((note) => note.id === id);
+  }
 
   const handleRead = useEffectEvent((storedDraft: NoteDraft | null) => {
     // The removal of a posted draft can fail, and a late keystroke can write it again.
-    const isPosted = detail.notes.some((note) => note.id === storedDraft?.id);
-    setDraft(storedDraft && !isPosted ? storedDraft : drafts.createDraft());
+    setDraft(storedDraft && !isPosted(storedDraft) ? storedDraft : drafts.createDraft());
   });
+
+  // A push can cover this composer, and a second composer of the order can then post its draft.
+  const handleFocus = useEffectEvent(() => {
+    if (draft && isPosted(draft)) setDraft(drafts.createDraft());
+  });
+
+  useEffect(() => navigation.addListener('focus', () => handleFocus()), [navigation]);
 
   useEffect(() => {
     drafts.readDraft(detail.order.id).then(

@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 
 import type { DisplayedOrder } from '@/lib/displayedTypes';
 import { ignoreError } from '@/lib/taskQueues';
-import { navigateBack } from '@/services/navigation';
 import type { NoteDraft } from '@/services/noteDrafts';
 
 import { useAppForm } from './useAppForm';
@@ -41,7 +40,7 @@ export function useNoteForm(order: DisplayedOrder, initialDraft: NoteDraft): Not
   const form = useAppForm(createNoteSchema, initialDraft);
   const { errors, isSubmitted } = form.formState;
   const [text, photoIds] = useWatch({ control: form.control, name: ['text', 'photoIds'] });
-  const { allowLeaving } = useDiscardGuard(!isDraftStored);
+  const { closeScreen } = useDiscardGuard(!isDraftStored);
 
   async function updateDraft(changes: Partial<NoteDraft>): Promise<void> {
     const draft = { ...form.getValues(), ...changes };
@@ -58,8 +57,7 @@ export function useNoteForm(order: DisplayedOrder, initialDraft: NoteDraft): Not
 
   async function removeDraftAndLeave(): Promise<void> {
     await drafts.removeDraft(order.id).catch(ignoreError);
-    allowLeaving();
-    navigateBack();
+    closeScreen();
   }
 
   const submission = useFormSubmission(form, async (note) => {

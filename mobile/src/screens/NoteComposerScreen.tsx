@@ -22,5 +22,6 @@ export function NoteComposerScreen(): ReactNode {
 function DraftLoader({ detail }: { detail: DisplayedDetail }): ReactNode {
   const initialDraft = useInitialDraft(detail);
 
-  return initialDraft && <NoteComposer order={detail.order} initialDraft={initialDraft} />;
+  if (!initialDraft) return null;
+  return <NoteComposer key={initialDraft.id} order={detail.order} initialDraft={initialDraft} />;
 }

@@ -9,7 +9,7 @@ import { Avatar } from '@/components/ui/Avatar';
 import { Badge } from '@/components/ui/Badge';
 import { IconButton } from '@/components/ui/IconButton';
 import { Column, Row } from '@/components/ui/Stack';
-import { Text } from '@/components/ui/Text';
+import { LIMITED_FONT_SCALE, Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { DisplayedPhoto } from '@/lib/displayedTypes';
@@ -48,7 +48,7 @@ export function PhotoViewer({ photos, photo, onPhotoChange }: PhotoViewerProps):
         role="heading"
         variant="section"
         aria-live="polite"
-        maxFontSizeMultiplier={1.4}
+        maxFontSizeMultiplier={LIMITED_FONT_SCALE}
         style={styles.fill}
       >
         {t('photos.viewer.position', { position: index + 1, count: photos.length })}

@@ -10,8 +10,9 @@ import {
   renderApp,
   setConnected,
 } from '@prepline/mobile/testing';
-import { fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { openSettings } from 'expo-linking';
+import { router } from 'expo-router';
 
 const order = buildOrder({ status: 'in_progress' });
 const COMPOSER_URL = `/orders/${order.id}/note`;
@@ -206,6 +207,18 @@ describe('the draft', () => {
     await restartApp(COMPOSER_URL);
 
     expect(await screen.findByLabelText('Note')).toHaveDisplayValue('');
+  });
+
+  test('is replaced by a new one when a composer above this one has posted it', async () => {
+    await openComposer();
+    await typeNote('Rear pads');
+    act(() => router.push(COMPOSER_URL));
+    await screen.findByDisplayValue('Rear pads');
+
+    await pressButton('Post note');
+
+    await screen.findByText('Note added');
+    await waitFor(() => expect(screen.getByLabelText('Note')).toHaveDisplayValue(''));
   });
 
   test('takes its photo files with it when it is discarded', async () => {
