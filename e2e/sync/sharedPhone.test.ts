@@ -1,7 +1,7 @@
 import { createOrder, getOrderDetail } from '@prepline/server/testing/orderFixture';
 import { startSuiteServer } from '@prepline/server/testing/suiteServer';
 import { randomUUID } from 'node:crypto';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 
 import { queryKeys } from '@/services/queryKeys';
 import { getUserStorageKey } from '@/services/storageKeys';
@@ -65,6 +65,16 @@ describe('sign-out', () => {
     await phone.restartApp();
 
     expect(phone.device.refreshToken).toBeNull();
+  });
+
+  test('reaches the server when the keychain cannot store it as pending', async () => {
+    const { phone } = await startScenario(server);
+    const { tokenStore } = phone.services.adapters;
+    vi.spyOn(tokenStore, 'writePendingSignOuts').mockRejectedValue(new Error('The disk is full'));
+
+    await phone.services.session.signOut();
+
+    await expect.poll(() => phone.proxy.getRequests('POST /auth/sign-out')).toHaveLength(1);
   });
 
   test('made offline reaches the server on reconnect, with nobody signed in', async () => {

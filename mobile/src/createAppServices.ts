@@ -113,8 +113,9 @@ export function createAppServices<Adapters extends ServiceAdapters>(
 
     await endedSync?.waitUntilIdle();
     const cacheKeys = (await storage.getAllKeys()).filter(isCacheKey);
-    if (cacheKeys.length > 0) await storage.multiRemove(cacheKeys);
+    // The images go first: on a full disk, iOS cannot remove a key until there is room.
     if (endedSync || cacheKeys.length > 0) await adapters.clearImageCache();
+    if (cacheKeys.length > 0) await storage.multiRemove(cacheKeys);
   }
 
   function getUserSync(): UserSync {

@@ -27,11 +27,21 @@ export function createPendingSignOuts(tokenStore: TokenStore, authApi: AuthApi):
     }
   });
 
+  async function addToken(refreshToken: string): Promise<void> {
+    try {
+      await updateTokens((tokens) => [...tokens, refreshToken]);
+    } catch (error) {
+      // The token cannot be stored for a retry, so this is the only chance to end its session.
+      authApi.signOut(refreshToken).catch(ignoreError);
+      throw error;
+    }
+  }
+
   return {
     async retireRefreshToken() {
       try {
         const refreshToken = await tokenStore.readRefreshToken();
-        if (refreshToken !== null) await updateTokens((tokens) => [...tokens, refreshToken]);
+        if (refreshToken !== null) await addToken(refreshToken);
       } finally {
         await tokenStore.deleteRefreshToken();
       }
