@@ -62,7 +62,8 @@ async function expectStatusChangesOnce(run: ScheduleRun, worker: TestUser): Prom
 }
 
 async function runSchedule(steps: ScheduleStep[]): Promise<void> {
-  server.clock.resetTime();
+  // All schedules sign in from one address, so each gets a rate limit window of its own.
+  server.clock.advanceTime({ minutes: 2 });
   const fixture = await createDealerFixture(server);
   const phone = new TestPhone(server);
   const run: ScheduleRun = {
