@@ -40,10 +40,10 @@ const config: ExpoConfig = {
       monochromeImage: './assets/adaptive-icon.png',
       backgroundColor: INDIGO,
     },
-    // The system photo picker needs no storage permission.
+    // The system photo picker needs no storage permission. WRITE_EXTERNAL_STORAGE stays, because
+    // `launchCameraAsync` rejects without it on Android 9 and earlier.
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
-      'android.permission.WRITE_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
     ],
   },

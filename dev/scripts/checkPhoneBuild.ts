@@ -19,7 +19,7 @@ const PREBUILD_INPUTS = [
   'react-native.config.js',
 ];
 
-const EXPECTED_ANDROID_PERMISSIONS = ['CAMERA', 'INTERNET', 'VIBRATE'];
+const EXPECTED_ANDROID_PERMISSIONS = ['CAMERA', 'INTERNET', 'VIBRATE', 'WRITE_EXTERNAL_STORAGE'];
 const EXPECTED_IOS_USAGE_KEYS = ['NSCameraUsageDescription', 'NSPhotoLibraryUsageDescription'];
 // expo-dev-client adds this key, and a build phase of its own removes it from release builds.
 const DEVELOPMENT_USAGE_KEY = 'NSLocalNetworkUsageDescription';
