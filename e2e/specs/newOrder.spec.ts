@@ -112,6 +112,17 @@ test('Save and add next chains another order', async ({ openApp, dealer }) => {
   ]);
 });
 
+test('Save and add next scrolls back to the station', async ({ openApp, dealer }) => {
+  const page = await openNewOrder(openApp, dealer);
+  await page.setViewportSize({ width: 320, height: 568 });
+  await fillStep(page, 'Workshop', 'Annual service');
+  await tapButton(page, 'Add checklist item');
+
+  await tapButton(page, 'Save and add next');
+
+  await expect(page.getByRole('button', { name: 'Station: Choose' })).toBeInViewport({ ratio: 1 });
+});
+
 test('a vehicle added from the picker returns to the order with its input kept', async ({
   openApp,
   dealer,

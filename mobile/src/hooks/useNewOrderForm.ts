@@ -32,6 +32,8 @@ export interface NewOrderForm {
   closingSubmission: FormSubmission;
   /** Saves and empties the form for the following step. */
   chainingSubmission: FormSubmission;
+  /** The number of orders that `chainingSubmission` has saved. */
+  chainedCount: number;
   error: unknown;
 }
 
@@ -44,6 +46,7 @@ export function useNewOrderForm(vehicleId: string): NewOrderForm {
   const refreshVehicles = useVehicleRefresh();
   const vehicleQuery = useVehicleDetail(vehicleId);
   const [isChaining, setIsChaining] = useState(false);
+  const [chainedCount, setChainedCount] = useState(0);
 
   const form = useAppForm(newOrderFormSchema, { ...EMPTY_STEP, ...DEFAULT_POSITION, vehicleId });
   const { closeScreen } = useDiscardGuard(form.formState.isDirty);
@@ -88,6 +91,7 @@ export function useNewOrderForm(vehicleId: string): NewOrderForm {
     await vehicleQuery.refetch({ cancelRefetch: false });
     getKey.reset();
     form.reset({ ...EMPTY_STEP, vehicleId, sequence: String(sequence), dependsOnId });
+    setChainedCount((count) => count + 1);
   });
 
   return {
@@ -96,6 +100,7 @@ export function useNewOrderForm(vehicleId: string): NewOrderForm {
     steps: vehicleQuery.data ? listJoinedSteps(vehicleQuery.data, now) : [],
     closingSubmission,
     chainingSubmission,
+    chainedCount,
     error: (isChaining ? chainingSubmission : closingSubmission).error,
   };
 }

@@ -25,7 +25,7 @@ import { StepFields } from './StepFields';
 export function NewOrderForm({ vehicleId }: { vehicleId: string }): ReactNode {
   const { t } = useTranslation();
   const now = useNow();
-  const { form, vehicleQuery, steps, closingSubmission, chainingSubmission, error } =
+  const { form, vehicleQuery, steps, closingSubmission, chainingSubmission, chainedCount, error } =
     useNewOrderForm(vehicleId);
   const [isPickingVehicle, setIsPickingVehicle] = useState(false);
 
@@ -55,7 +55,12 @@ export function NewOrderForm({ vehicleId }: { vehicleId: string }): ReactNode {
   );
 
   return (
-    <Screen header={<ScreenHeader title={t('planning.newOrder.title')} isForm />} footer={footer}>
+    <Screen
+      // Each chained order starts at the top, where its station is chosen.
+      key={chainedCount}
+      header={<ScreenHeader title={t('planning.newOrder.title')} isForm />}
+      footer={footer}
+    >
       <SelectField
         label={t('planning.order.vehicle')}
         icon="search"
