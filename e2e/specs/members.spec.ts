@@ -50,8 +50,26 @@ test('the last coordinator cannot become a worker', async ({ dealer, openApp }) 
 
   await page.getByRole('tab', { name: 'Worker' }).click();
   await tapButton(page, 'Save');
+  await tapButton(page, 'Become a worker');
 
   await expect(page.getByRole('alert')).toContainText('Make someone else coordinator first');
+});
+
+test('a coordinator who confirms becoming a worker loses the Admin tab', async ({
+  dealer,
+  openApp,
+}) => {
+  await dealer.coordinator.api.send('PATCH', `/admin/members/${dealer.worker.id}`, {
+    role: 'coordinator',
+  });
+  const page = await openApp(dealer.coordinator, { path: `/members/${dealer.coordinator.id}` });
+
+  await page.getByRole('tab', { name: 'Worker' }).click();
+  await tapButton(page, 'Save');
+  await tapButton(page, 'Become a worker');
+
+  await expect(page.getByRole('tab', { name: 'Profile' })).toBeVisible();
+  await expect(page.getByRole('tab', { name: 'Admin' })).toBeHidden();
 });
 
 test('an address that is active at another dealer cannot be invited', async ({

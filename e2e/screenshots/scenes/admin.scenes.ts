@@ -186,6 +186,7 @@ defineScene('last coordinator with the longest text', async ({ openApp, createLo
 
   await page.getByRole('tab', { name: 'Worker' }).click();
   await tapButton(page, 'Save');
+  await tapButton(page, 'Become a worker');
   await expect(page.getByRole('alert')).toBeVisible();
   return page;
 });

@@ -33,14 +33,26 @@ export interface MemberForm extends FormSubmission {
 export function useMemberForm(member?: Member): MemberForm {
   const { t } = useTranslation();
   const { api, session } = useAppServices();
-  const { showSuccess } = useFeedback();
+  const { showSuccess, requestConfirmation } = useFeedback();
   const refetchAdminData = useAdminRefetch();
   const user = useUser();
   const [initialValues] = useState<InviteMemberInput>(member ?? EMPTY_MEMBER);
   const form = useAppForm(inviteMemberSchema, initialValues);
   const { closeScreen } = useDiscardGuard(form.formState.isDirty);
+  const isSelf = member?.id === user.id;
+
+  function confirmOwnDemotion(): Promise<boolean> {
+    return requestConfirmation({
+      title: t('admin.member.demoteSelfTitle'),
+      message: t('admin.member.demoteSelfMessage'),
+      confirmLabel: t('admin.member.demoteSelf'),
+      isDestructive: true,
+    });
+  }
 
   async function saveMember(values: InviteMemberInput): Promise<void> {
+    if (isSelf && values.role === 'worker' && !(await confirmOwnDemotion())) return;
+
     if (member) await api.members.updateMember(member.id, getMemberChanges(initialValues, values));
     else await api.members.inviteMember(values);
 
@@ -51,7 +63,7 @@ export function useMemberForm(member?: Member): MemberForm {
     closeScreen();
 
     void refetchAdminData();
-    if (member?.id === user.id) session.refreshUser().catch(ignoreError);
+    if (isSelf) session.refreshUser().catch(ignoreError);
   }
 
   function getFieldFailure(error: unknown): FieldFailure<InviteMemberInput> | null {

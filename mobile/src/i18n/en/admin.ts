@@ -88,6 +88,10 @@ export const admin = {
     sent: 'Invitation sent to {{email}}',
     pending: 'Not signed in yet',
     resend: 'Resend invitation',
+    demoteSelfTitle: 'Give up your coordinator role?',
+    demoteSelfMessage:
+      'You lose Vehicles and Admin at once. Only another coordinator can give them back.',
+    demoteSelf: 'Become a worker',
     remove: 'Remove member',
     removeTitle: 'Remove {{name}}?',
     removeMessage: 'They are signed out at once. Their name stays on past work.',
