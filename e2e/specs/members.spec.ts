@@ -1,3 +1,4 @@
+import { signInUser } from '@prepline/dev/server/signInUser';
 import { createDealerFixture } from '@prepline/server/testing/dealerFixture';
 import { createOrder } from '@prepline/server/testing/orderFixture';
 
@@ -56,9 +57,11 @@ test('the last coordinator cannot become a worker', async ({ dealer, openApp }) 
 });
 
 test('a coordinator who confirms becoming a worker loses the Admin tab', async ({
+  server,
   dealer,
   openApp,
 }) => {
+  await signInUser(server, dealer.worker.email);
   await dealer.coordinator.api.send('PATCH', `/admin/members/${dealer.worker.id}`, {
     role: 'coordinator',
   });

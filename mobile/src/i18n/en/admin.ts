@@ -106,7 +106,8 @@ export const admin = {
     templates_other: 'The templates {{names}} use this station. Take the step out of them first.',
     stations_one: 'This facility still has {{count}} station. Delete it first.',
     stations_other: 'This facility still has {{count}} stations. Delete them first.',
-    lastCoordinator: 'A dealer needs a coordinator. Make someone else coordinator first.',
+    lastCoordinator:
+      'A dealer needs a coordinator who has signed in. Make someone else coordinator first.',
     emailAtOtherDealer: 'This address belongs to a member of another dealer',
   },
 } as const;

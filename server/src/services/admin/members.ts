@@ -1,5 +1,5 @@
 import type { InviteMemberInput, Member, UpdateMemberInput } from '@prepline/contract';
-import { and, eq, isNull, ne } from 'drizzle-orm';
+import { and, eq, isNotNull, isNull, ne } from 'drizzle-orm';
 import { isDeepStrictEqual } from 'node:util';
 
 import type { RequestContext } from '../../core/context';
@@ -41,6 +41,8 @@ async function assertAnotherCoordinatorExists(write: DealerWrite, userId: string
       eq(users.role, 'coordinator'),
       isNull(users.removedAt),
       ne(users.id, userId),
+      // An invitation to a mistyped address must not let the only working coordinator step down.
+      userId === write.authorId ? isNotNull(users.firstSignedInAt) : undefined,
     ),
   );
   if (coordinatorCount > 0) return;

@@ -4,6 +4,7 @@ import { expect, test } from 'vitest';
 
 import { createDealerFixture, insertUser, type TestUser } from '../../../../testing/dealerFixture';
 import { changeStatus, createOrder, getOrderDetail } from '../../../../testing/orderFixture';
+import { signInByCode } from '../../../../testing/signInFixture';
 import { startSuiteServer } from '../../../../testing/suiteServer';
 
 const server = await startSuiteServer();
@@ -138,6 +139,25 @@ test('the last coordinator cannot be demoted', async () => {
   expect(await updateMember(coordinator, coordinator, { role: 'worker' })).toMatchObject(
     LAST_COORDINATOR_REFUSAL,
   );
+});
+
+test('a coordinator who has never signed in does not relieve the last one', async () => {
+  const { coordinator, dealerId } = await createDealerFixture(server);
+  await insertUser(server, { dealerId, role: 'coordinator' });
+
+  expect(await updateMember(coordinator, coordinator, { role: 'worker' })).toMatchObject(
+    LAST_COORDINATOR_REFUSAL,
+  );
+});
+
+test('a coordinator can step down once another has signed in', async () => {
+  const { coordinator, dealerId } = await createDealerFixture(server);
+  const successor = await insertUser(server, { dealerId, role: 'coordinator' });
+  await signInByCode(server, successor.email);
+
+  const response = await updateMember(coordinator, coordinator, { role: 'worker' });
+
+  expect(response).toMatchObject({ status: 200, body: { role: 'worker' } });
 });
 
 test('of two coordinators who remove each other in parallel, one stays', async () => {
