@@ -9,6 +9,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Column } from '@/components/ui/Stack';
 import { LIMITED_FONT_SCALE, Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/theme';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useHasSessionExpired } from '@/hooks/useSession';
 
 import appIcon from '../../assets/icon.png';
@@ -19,10 +20,11 @@ const KEYBOARD_CLEARANCE = 190;
 export function SignInScreen(): ReactNode {
   const { t } = useTranslation();
   const hasSessionExpired = useHasSessionExpired();
+  const isNarrow = useIsNarrow();
 
   return (
     <Screen keyboardClearance={KEYBOARD_CLEARANCE}>
-      <Column align="center" gap="xs" style={styles.brand}>
+      <Column align="center" gap="xs" style={!isNarrow && styles.brand}>
         <Image source={appIcon} aria-hidden style={styles.icon} />
         <Text role="heading" variant="display" maxFontSizeMultiplier={LIMITED_FONT_SCALE}>
           {t('common.appName')}

@@ -94,7 +94,7 @@ function StationBar({ label, station, maxMinutes }: StationBarProps): ReactNode 
 const useStyles = createStyles(({ colors }) => ({
   card: { gap: SPACING.md },
   labels: { rowGap: 0 },
-  bars: { gap: 2 },
+  bars: { columnGap: 2 },
   bar: { width: BAR_HEIGHT, height: BAR_HEIGHT, borderRadius: RADIUS.pill },
   queue: { backgroundColor: colors.highlight },
   work: { backgroundColor: colors.primary },

@@ -67,5 +67,5 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.button,
   },
   text: { flex: 1, paddingVertical: SPACING.md },
-  action: { justifyContent: 'center', alignSelf: 'stretch', maxWidth: '40%' },
+  action: { justifyContent: 'center', alignSelf: 'stretch', maxWidth: '32%' },
 });

@@ -65,7 +65,7 @@ export function FieldError({ message }: { message: string }): ReactNode {
 }
 
 export const useFieldStyles = createStyles(({ colors }) => ({
-  field: { gap: 6 },
+  field: { rowGap: 6 },
   errorIcon: { minHeight: TYPOGRAPHY.small.lineHeight, justifyContent: 'center' },
   box: {
     flexDirection: 'row',

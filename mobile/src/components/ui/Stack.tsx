@@ -23,8 +23,10 @@ export function Column({
   style,
   ...props
 }: ColumnProps): ReactNode {
+  const spacing = gap === 'none' ? 0 : SPACING[gap];
   const layout = {
-    gap: gap === 'none' ? 0 : SPACING[gap],
+    rowGap: spacing,
+    columnGap: spacing,
     alignItems: align,
     justifyContent: justify,
   };
