@@ -2,9 +2,9 @@ import { differenceInSeconds, subDays } from 'date-fns';
 
 import type { OrderStatus } from './transitions';
 
-export const CLOSED_ORDER_RETENTION_DAYS = 7;
+const CLOSED_ORDER_RETENTION_DAYS = 7;
 /** An order added this soon after a preparation finished reopens it; a later one starts a new one. */
-export const PREPARATION_REOPEN_DAYS = 7;
+const PREPARATION_REOPEN_DAYS = 7;
 
 interface WorkedTimeSubject {
   status: OrderStatus;

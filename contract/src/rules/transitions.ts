@@ -16,17 +16,8 @@ export const STATUS_ACTIONS = ['start', 'pause', 'resume', 'finish', 'cancel'] a
 export type StatusAction = (typeof STATUS_ACTIONS)[number];
 export type OrderAction = StatusAction | 'book' | 'start_now' | 'check_out';
 
-export const UNSTARTED_STATUSES: readonly OrderStatus[] = [
-  'waiting',
-  'bookable',
-  'booked',
-  'ready',
-];
-export const OPEN_STATUSES: readonly OrderStatus[] = [
-  ...UNSTARTED_STATUSES,
-  'in_progress',
-  'paused',
-];
+const UNSTARTED_STATUSES: readonly OrderStatus[] = ['waiting', 'bookable', 'booked', 'ready'];
+const OPEN_STATUSES: readonly OrderStatus[] = [...UNSTARTED_STATUSES, 'in_progress', 'paused'];
 export const FINISHED_STATUSES: readonly OrderStatus[] = ['done', 'checked_out'];
 
 interface Transition {

@@ -19,7 +19,7 @@ export const noteSchema = z.object({
 });
 export type Note = z.infer<typeof noteSchema>;
 
-export const noteTextSchema = z.string().overwrite(normalizeText).max(MAX_NOTE_LENGTH);
+const noteTextSchema = z.string().overwrite(normalizeText).max(MAX_NOTE_LENGTH);
 
 export function hasNoteContent(text: string, photoCount: number): boolean {
   return normalizeText(text) !== '' || photoCount > 0;

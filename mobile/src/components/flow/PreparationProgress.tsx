@@ -1,5 +1,4 @@
 import { isFinishedStatus, type FlowStep, type Preparation } from '@prepline/contract';
-import { differenceInCalendarDays } from 'date-fns';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,6 +6,7 @@ import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useNow } from '@/hooks/useNow';
+import { getPreparationDay } from '@/lib/boardEntry';
 import { getPreparationSteps } from '@/lib/flowSteps';
 
 import { FlowProgress } from './FlowProgress';
@@ -19,7 +19,7 @@ interface PreparationProgressProps {
 export function PreparationProgress({ flow, preparation }: PreparationProgressProps): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
-  const day = differenceInCalendarDays(useNow(), preparation.startedAt) + 1;
+  const day = getPreparationDay(preparation, useNow());
 
   const statuses = getPreparationSteps(flow, preparation.id)
     .map((step) => step.status)

@@ -7,7 +7,6 @@ export const common = {
   save: 'Save',
   done: 'Done',
   add: 'Add',
-  edit: 'Edit',
   delete: 'Delete',
   remove: 'Remove',
   more: 'More options',

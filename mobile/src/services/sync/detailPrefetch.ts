@@ -7,7 +7,7 @@ import { createCoalescedTask } from '@/lib/taskQueues';
 import type { OrdersState, StateStore } from '../state';
 import type { DetailCache } from './detailCache';
 
-export const PREFETCHED_DETAIL_COUNT = 200;
+const PREFETCHED_DETAIL_COUNT = 200;
 
 interface PrefetchOptions {
   ordersStore: StateStore<OrdersState>;
