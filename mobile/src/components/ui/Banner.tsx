@@ -7,7 +7,7 @@ import { useIosAnnouncement } from '@/hooks/useIosAnnouncement';
 import { useTheme } from '@/hooks/useTheme';
 
 import { Icon } from './Icon';
-import { Text } from './Text';
+import { LIMITED_FONT_SCALE, Text } from './Text';
 import { Touchable } from './Touchable';
 
 export interface BannerProps {
@@ -48,7 +48,12 @@ export function Banner({
       </View>
       {action && (
         <Touchable aria-label={action.label} onPress={action.onPress} style={styles.action}>
-          <Text variant="labelStrong" align="right" style={{ color }}>
+          <Text
+            variant="labelStrong"
+            align="right"
+            maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+            style={{ color }}
+          >
             {action.label}
           </Text>
         </Touchable>
